@@ -14,7 +14,7 @@ import { buildPlaces, buildRoads } from './surroundings';
 const TRACK_WIDTH_M = 9.7;
 const CAR_WIDTH_M = 2;
 const GATE_WIDTH_M = 50;
-const SECTOR_BORDERS_M = [3200, 5800, 8520, 11900, 16420];
+const SECTOR_BORDERS_M = [4130, 8630, 12440, 16420];
 const TOURIST_GATE = { startM: 19100, endM: 19700 };
 const DEGREE_DECIMAL_COUNT = 7;
 
@@ -74,7 +74,7 @@ function encodePoints({ points, curvature }) {
 
 /** Returns the content of each generated file, keyed by its base name. */
 export function buildTrack(sources) {
-  const { survey, timingLines, cornerDefinitions, sectionNames } = sources;
+  const { survey, timingLines } = sources;
   const centreline = buildCentreline(survey.centreline);
   const racingLine = buildRacingLine(
     centreline,
@@ -94,7 +94,7 @@ export function buildTrack(sources) {
       touristGate: TOURIST_GATE,
       sections: buildSections(sources, centreline.lengthM),
     },
-    corners: buildCorners(cornerDefinitions, sectionNames, centreline),
+    corners: buildCorners(sources, centreline),
     lines: {
       centreline: encodePoints(centreline),
       racingLine: encodePoints(racingLine),

@@ -2,13 +2,16 @@ import { toLocalPoint } from '../../src/track/projection';
 import {
   getCyclic,
   getDistance,
+  getLeftNormal,
   interpolatePoint,
   measureCurvature,
+  offsetPoint,
   roundTo,
   smoothValues,
   sumValues,
 } from './loopMath';
 
+const MAX_TANGENT_M = 10;
 const SMOOTHING_STEP_M = 1;
 const OUTPUT_STEP_M = 5;
 const POSITION_SIGMA_M = 10;
@@ -40,6 +43,25 @@ function resampleLoop(points, nominalStepM) {
   });
 }
 
+// The source points lie on the road, but the chords between them cut inside
+// each bend. A short tangent through each point restores that length.
+function addTangentPoints(points) {
+  return points.flatMap((point, index) => {
+    const previous = getCyclic(points, index - 1);
+    const next = getCyclic(points, index + 1);
+    const normal = getLeftNormal(previous, next);
+    const tangent = { x: normal.y, y: -normal.x };
+    const tangentM = Math.min(
+      MAX_TANGENT_M,
+      getDistance(previous, point) / 3,
+      getDistance(point, next) / 3,
+    );
+    return [-tangentM, tangentM].map(offsetM =>
+      offsetPoint(point, tangent, offsetM),
+    );
+  });
+}
+
 // A plain Gaussian pulls hairpins inwards and shortens the lap. Adding the
 // smoothed residual back (Tukey's twicing) cancels that shrinkage.
 function smoothCoordinate(values) {
@@ -53,7 +75,10 @@ function smoothCoordinate(values) {
 /** Smooths and resamples a source ring, whose last position repeats the first. */
 export function buildCentreline(sourcePositions) {
   const sourcePoints = sourcePositions.slice(0, -1).map(toLocalPoint);
-  const densePoints = resampleLoop(sourcePoints, SMOOTHING_STEP_M);
+  const densePoints = resampleLoop(
+    addTangentPoints(sourcePoints),
+    SMOOTHING_STEP_M,
+  );
   const xM = smoothCoordinate(densePoints.map(point => point.x));
   const yM = smoothCoordinate(densePoints.map(point => point.y));
   const smoothPoints = xM.map((x, index) => ({ x, y: yM[index] }));

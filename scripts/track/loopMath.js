@@ -42,8 +42,11 @@ export function getLeftNormal(from, to) {
   return { x: (from.y - to.y) / length, y: (to.x - from.x) / length };
 }
 
-export function offsetPoint(point, normal, offsetM) {
-  return { x: point.x + normal.x * offsetM, y: point.y + normal.y * offsetM };
+export function offsetPoint(point, direction, offsetM) {
+  return {
+    x: point.x + direction.x * offsetM,
+    y: point.y + direction.y * offsetM,
+  };
 }
 
 /** Applies a Gaussian filter; `sigma` is in samples. */

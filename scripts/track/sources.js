@@ -20,13 +20,28 @@ function readCsv(fileName) {
   return data;
 }
 
+// Parses "L134deg/r22@7517": direction, angle, radius and apex distance.
+function parseBends({ bendsInGeometry }) {
+  const matches = (bendsInGeometry ?? '').matchAll(
+    /([LR])(\d+)deg\/r(\d+)@(\d+)/g,
+  );
+  return Array.from(matches, ([, direction, angleDeg, radiusM, apexDistM]) => ({
+    direction,
+    angleDeg: Number(angleDeg),
+    radiusM: Number(radiusM),
+    apexDistM: Number(apexDistM),
+  }));
+}
+
 export function readSources() {
+  const sectionFacts = readCsv('sections.csv');
   return {
     survey: JSON.parse(readText('centreline.json')),
     timingLines: JSON.parse(readText('timing-lines.json')),
     surroundings: JSON.parse(readText('surroundings.geojson')),
     places: JSON.parse(readText('places.json')),
-    sectionFacts: readCsv('sections.csv'),
+    sectionFacts,
+    bends: sectionFacts.flatMap(parseBends),
     sectionNames: readCsv('section-names.csv'),
     cornerDefinitions: readCsv('corners.csv'),
   };

@@ -1,4 +1,10 @@
-const CRITICAL_CAUTION_IDS = ['jump', 'crest', 'blindCrest'];
+const CRITICAL_CAUTION_IDS = [
+  'jump',
+  'afterJump',
+  'crest',
+  'afterCrest',
+  'blindCrest',
+];
 
 /** Drivers' own notes store these ids: never rename or remove one. */
 export const CAUTION_IDS = [
@@ -19,6 +25,7 @@ export const CAUTION_IDS = [
   'long',
   'chicane',
   'bridge',
+  'brakingZone',
 ];
 
 /** A critical caution (a jump or a crest) is never dropped from a note. */
