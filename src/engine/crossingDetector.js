@@ -1,0 +1,71 @@
+import { getSignedDistance, track } from '../track';
+import { interpolate } from '../utils/math';
+import { MS_PER_SECOND } from '../utils/units';
+import { getDistanceBetween, MAX_SPEED_MPS } from './fix';
+import { createGate, findCrossingFraction } from './gates';
+
+const REARM_DISTANCE_M = 500;
+// Over a gap in this range, the chord between two fixes can miss a gate on a bend.
+const CHORD_GAP_MS = { min: 2500, max: 120000 };
+
+const TIMING_LINES = [
+  track.startLine,
+  ...track.sectorLines,
+  track.gantryLine,
+  track.bridgeLine,
+];
+
+function findFractionAlongCircuit(line, fromMatch, toMatch) {
+  const gapMs = toMatch.fix.t - fromMatch.fix.t;
+  if (gapMs < CHORD_GAP_MS.min || gapMs > CHORD_GAP_MS.max) {
+    return null;
+  }
+  const stepM = getSignedDistance(fromMatch.distM, toMatch.distM);
+  const toLineM = getSignedDistance(fromMatch.distM, line.distM);
+  const isDrivable = stepM <= (MAX_SPEED_MPS * gapMs) / MS_PER_SECOND;
+  return isDrivable && toLineM > 0 && toLineM <= stepM ? toLineM / stepM : null;
+}
+
+/**
+ * Returns a function from each fix and its match to the timing lines crossed
+ * since the previous fix, as `{ line, timeMs }` in order of time.
+ */
+export function createCrossingDetector() {
+  const gates = TIMING_LINES.map(line => ({
+    line,
+    ...createGate(line),
+    isArmed: true,
+  }));
+  let previousFix = null;
+  let previousMatch = null;
+
+  function findFraction(gate, fix, match) {
+    const fraction = findCrossingFraction(gate, previousFix, fix);
+    return fraction === null && previousMatch && match
+      ? findFractionAlongCircuit(gate.line, previousMatch, match)
+      : fraction;
+  }
+
+  return function detectCrossings(fix, match) {
+    const crossings = [];
+    for (const gate of gates) {
+      const fraction =
+        gate.isArmed && previousFix?.t < fix.t
+          ? findFraction(gate, fix, match)
+          : null;
+      if (fraction === null) {
+        gate.isArmed ||=
+          getDistanceBetween(gate.centre, fix) >= REARM_DISTANCE_M;
+      } else {
+        gate.isArmed = false;
+        crossings.push({
+          line: gate.line,
+          timeMs: Math.round(interpolate(previousFix.t, fix.t, fraction)),
+        });
+      }
+    }
+    previousFix = fix;
+    previousMatch = match;
+    return crossings.sort((first, second) => first.timeMs - second.timeMs);
+  };
+}
