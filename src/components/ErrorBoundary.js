@@ -1,0 +1,4 @@
+// SEAT(native)
+export function ErrorBoundary({ children }) {
+  return children;
+}

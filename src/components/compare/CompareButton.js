@@ -1,0 +1,4 @@
+// SEAT(circuit)
+export function CompareButton() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(drive)
+export function CornerBadge() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(drive)
+export function CornerCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(learn)
+export function LearnSection() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(map)
+export function SvgTrackMap() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(transfer)
+export function ImportButton() {
+  return null;
+}

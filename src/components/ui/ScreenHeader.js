@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { spacing } from '../../constants/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function ScreenHeader({ title, hasBackButton, actions }) {
+  return (
+    <View style={styles.header}>
+      {hasBackButton ? <BackButton /> : null}
+      <AppText
+        role="heading"
+        variant={hasBackButton ? 'heading' : 'title'}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1 },
+});

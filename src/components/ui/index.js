@@ -1,0 +1,15 @@
+export { AppText } from './AppText';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { ConfirmDialog } from './ConfirmDialog';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { Figure } from './Figure';
+export { IconButton } from './IconButton';
+export { ListRow } from './ListRow';
+export { LoadingState } from './LoadingState';
+export { Screen } from './Screen';
+export { SectionHeading } from './SectionHeading';
+export { SegmentedControl } from './SegmentedControl';
+export { Touchable } from './Touchable';

@@ -1,0 +1,6 @@
+// SEAT(learn)
+import { createStore } from 'zustand/vanilla';
+
+export function createLearnController() {
+  return { store: createStore(() => ({ corners: [] })) };
+}

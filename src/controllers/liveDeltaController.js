@@ -1,0 +1,6 @@
+// SEAT(circuit)
+import { createStore } from 'zustand/vanilla';
+
+export function createLiveDeltaController() {
+  return { store: createStore(() => ({})) };
+}

@@ -1,0 +1,6 @@
+// SEAT(trackinfo)
+import { createStore } from 'zustand/vanilla';
+
+export function createTrackInfoController() {
+  return { store: createStore(() => ({})) };
+}

@@ -1,0 +1,6 @@
+// SEAT(transfer)
+import { createStore } from 'zustand/vanilla';
+
+export function createTransferController() {
+  return { store: createStore(() => ({})) };
+}

@@ -1,0 +1,2 @@
+// SEAT(native): route name -> screen component
+export const aboutRoutes = {};

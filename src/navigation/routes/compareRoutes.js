@@ -1,0 +1,2 @@
+// SEAT(circuit): route name -> screen component
+export const compareRoutes = {};

@@ -1,0 +1,2 @@
+// SEAT(learn): route name -> screen component
+export const learnRoutes = {};

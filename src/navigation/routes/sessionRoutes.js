@@ -1,0 +1,2 @@
+// SEAT(sessions): route name -> screen component
+export const sessionRoutes = {};

@@ -1,0 +1,2 @@
+// SEAT(drive): route name -> screen component
+export const settingsRoutes = {};

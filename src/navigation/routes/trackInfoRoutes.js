@@ -1,0 +1,2 @@
+// SEAT(trackinfo): route name -> screen component
+export const trackInfoRoutes = {};

@@ -1,0 +1,2 @@
+// SEAT(transfer): route name -> screen component
+export const transferRoutes = {};

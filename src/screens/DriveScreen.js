@@ -1,0 +1,4 @@
+// SEAT(drive)
+export function DriveScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(sessions)
+export function HistoryScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(drive)
+export function LocationPermissionScreen() {
+  return null;
+}

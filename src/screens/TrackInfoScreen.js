@@ -1,0 +1,4 @@
+// SEAT(trackinfo)
+export function TrackInfoScreen() {
+  return null;
+}
