@@ -70,7 +70,12 @@ module.exports = {
     {
       files: ['src/engine/**'],
       rules: {
-        ...restrictImports(NO_STAND_INS, NO_SERVICES, NO_REACT, NO_SIDE_EFFECTS),
+        ...restrictImports(
+          NO_STAND_INS,
+          NO_SERVICES,
+          NO_REACT,
+          NO_SIDE_EFFECTS,
+        ),
         'no-restricted-globals': [
           'error',
           'Date',

@@ -21,7 +21,7 @@ module.exports = defineConfig({
     command: 'npm run dev',
     // Waiting for the bundle ends the cold build before the first test starts.
     url: `${baseURL}/dev/index.bundle?platform=web&dev=true`,
-    timeout: 600000,
+    timeout: 300000,
     reuseExistingServer: !process.env.CI,
   },
 });

@@ -23,7 +23,6 @@ module.exports = mergeConfig(getDefaultConfig(path.join(__dirname, '..')), {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
   },
   server: {
-    port: Number(process.env.PREVIEW_PORT ?? 5392),
     enhanceMiddleware: metroMiddleware => (request, response, next) => {
       if (request.url.split('?')[0] !== '/') {
         return metroMiddleware(request, response, next);

@@ -1,0 +1,2 @@
+export { simulateDrive } from './circuitDrive';
+export * from './routes';

@@ -1,0 +1,2 @@
+// SEAT(transfer)
+export const browserShare = {};

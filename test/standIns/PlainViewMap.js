@@ -1,0 +1,4 @@
+// SEAT(map)
+export function PlainViewMap() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAT(transfer)
+export function createScriptedFiles() {
+  return {};
+}
