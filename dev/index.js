@@ -4,13 +4,13 @@ import { App } from '../App';
 import { name as appName } from '../app.json';
 import { SvgTrackMap } from '../src/components/map/SvgTrackMap';
 import { getAppRuntime } from '../src/controllers/appRuntime';
-import { createScriptedBackground } from '../test/standIns/scriptedBackground';
 import { createRoutePlayer } from './preview/routePlayer';
 import { seedSeason } from './seedSeason';
 import { browserFiles } from './standIns/browserFiles';
 import { browserShare } from './standIns/browserShare';
 import { createFixtureFeeds } from './standIns/fixtureFeeds';
 import { createPreviewClock } from './standIns/previewClock';
+import { createScriptedBackground } from './standIns/scriptedBackground';
 import { createScriptedLocation } from './standIns/scriptedLocation';
 import { createTimedSpeech } from './standIns/timedSpeech';
 

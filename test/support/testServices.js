@@ -1,12 +1,12 @@
 import { createFixtureFeeds } from '../../dev/standIns/fixtureFeeds';
 import { DEFAULT_START_TIME_MS } from '../../dev/simulator/receiver';
 import { createMemoryStore } from '../../dev/standIns/memoryStore';
+import { createScriptedBackground } from '../../dev/standIns/scriptedBackground';
 import { createScriptedLocation } from '../../dev/standIns/scriptedLocation';
 import { createVirtualClock } from '../../dev/standIns/virtualClock';
 import { PlainViewMap } from '../standIns/PlainViewMap';
 import { createRecordingShare } from '../standIns/recordingShare';
 import { createRecordingSpeech } from '../standIns/recordingSpeech';
-import { createScriptedBackground } from '../standIns/scriptedBackground';
 import { createScriptedFiles } from '../standIns/scriptedFiles';
 
 export function createTestServices(overrides = {}) {

@@ -1,4 +1,4 @@
-/** A background service whose foreground state the test sets. */
+/** A background service whose foreground state its caller sets. */
 export function createScriptedBackground() {
   const listeners = new Set();
   let isForeground = true;
