@@ -1,23 +1,16 @@
 import { createPaceProfile } from '../../src/engine/paceProfile';
+import {
+  createTrajectory,
+  interpolateAtDistance,
+  sampleLine,
+} from '../../src/engine/trajectory';
 import { track, wrapDistance } from '../../src/track';
-import { interpolate } from '../../src/utils/math';
 import { KMH_PER_MPS, MS_PER_SECOND } from '../../src/utils/units';
 import { DEFAULT_START_TIME_MS, sampleFixes } from './receiver';
-import { createTrajectory } from './trajectory';
 
 // Towards and away from a stop or a speed limit.
 const BRAKING_MPS2 = 6;
 const ACCELERATION_MPS2 = 3;
-
-function sampleAt(values, distM) {
-  const fractionalIndex = wrapDistance(distM) / track.stepM;
-  const index = Math.floor(fractionalIndex);
-  return interpolate(
-    values[index % track.pointCount],
-    values[(index + 1) % track.pointCount],
-    fractionalIndex - index,
-  );
-}
 
 function smoothSpeedLimits(limitsMps) {
   for (let index = 1; index < limitsMps.length; index++) {
@@ -55,29 +48,22 @@ export function createCircuitWaypoints({
   const waitSecByIndex = new Map(
     stops.map(stop => [Math.round(stop.atM / track.stepM), stop.durationSec]),
   );
-  const limitsMps = Array.from(
-    { length: Math.ceil(distanceM / track.stepM) + 1 },
-    (_, index) =>
-      waitSecByIndex.has(index)
-        ? 0
-        : limitSpeed(
-            wrapDistance(startDistM + index * track.stepM),
-            index * track.stepM,
-          ),
+  const points = sampleLine(line, startDistM, distanceM);
+  const limitsMps = smoothSpeedLimits(
+    points.map(({ distM, travelledM }, index) =>
+      waitSecByIndex.has(index) ? 0 : limitSpeed(distM, travelledM),
+    ),
   );
-  return smoothSpeedLimits(limitsMps).map((limitMps, index) => {
-    const distM = startDistM + index * track.stepM;
-    return {
-      x: sampleAt(line.xM, distM),
-      y: sampleAt(line.yM, distM),
-      travelledM: index * track.stepM,
-      speedMps: Math.min(
-        limitMps,
-        profile ? sampleAt(profile, distM) : speedKmh / KMH_PER_MPS,
-      ),
-      waitSec: waitSecByIndex.get(index),
-    };
-  });
+  return points.map(({ x, y, distM, travelledM }, index) => ({
+    x,
+    y,
+    travelledM,
+    speedMps: Math.min(
+      limitsMps[index],
+      profile ? interpolateAtDistance(profile, distM) : speedKmh / KMH_PER_MPS,
+    ),
+    waitSec: waitSecByIndex.get(index),
+  }));
 }
 
 /** Simulates a drive on the circuit; returns its fixes and the known truth. */
