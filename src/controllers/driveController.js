@@ -135,6 +135,7 @@ export function createDriveController({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    isSpeaking: voice.isSpeaking,
     speakAside,
     reset,
     dispose,

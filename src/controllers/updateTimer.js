@@ -7,7 +7,7 @@ const STALL_THRESHOLD_MS = 250;
 const PROBE_DELAY_MS = 500;
 const MAX_FIX_INTERVAL_MS = 1000;
 // Without timers, a note is at most this late, and otherwise early.
-const ACCEPTED_DELAY_MS = 200;
+const ACCEPTED_DELAY_MS = 280;
 
 /**
  * The drive controller's single timer. A locked Android phone can stall

@@ -54,5 +54,10 @@ export function createVoiceChannel(speech, onFinish) {
     return Infinity;
   }
 
-  return { speak, stop, wakeBeforeNote };
+  return {
+    speak,
+    stop,
+    wakeBeforeNote,
+    isSpeaking: () => currentUtterance !== null,
+  };
 }

@@ -1,6 +1,10 @@
 import { getSignedDistance, wrapDistance } from '../track';
 import { clamp } from '../utils/math';
 import { MS_PER_SECOND } from '../utils/units';
+import {
+  createPaceGainEstimator,
+  getReferenceSpeedChange,
+} from './referencePace';
 
 // Indices into the state vector.
 const DISTANCE = 0;
@@ -9,9 +13,9 @@ const ACCELERATION = 2;
 
 // Process noise per second. The distance term covers the difference between
 // the driven line and the centreline.
-const DISTANCE_VARIANCE_RATE = 2;
+const DISTANCE_VARIANCE_RATE = 3;
 const SPEED_VARIANCE_RATE = 2;
-const ACCELERATION_VARIANCE_RATE = 12;
+const ACCELERATION_VARIANCE_RATE = 2;
 const MEASURED_SPEED_VARIANCE = 0.1;
 const INITIAL_SPEED_VARIANCE = 25;
 const INITIAL_ACCELERATION_VARIANCE = 4;
@@ -50,12 +54,15 @@ function addOuterProduct(matrix, vector, factor) {
 
 /**
  * Returns a Kalman filter along the centreline: a function from each match to
- * the estimated `{ distM, speedMps, accelerationMps2 }` at the fix's time.
+ * the estimated motion at the fix's time. Its `accelerationMps2` is the part
+ * that the reference pace does not explain.
  */
 export function createMotionFilter() {
+  const estimatePaceGain = createPaceGainEstimator();
   let state = null;
   let covariance = null;
   let timeMs = 0;
+  let paceGain = 0;
 
   function resetState({ fix, distM }) {
     state = [distM, fix.speedMps, 0];
@@ -71,7 +78,12 @@ export function createMotionFilter() {
   }
 
   function predictState(elapsedSec) {
+    const paceChangeMps =
+      paceGain *
+      getReferenceSpeedChange(state[DISTANCE], state[SPEED], elapsedSec);
     applyTransition(state, elapsedSec);
+    state[DISTANCE] += (paceChangeMps * elapsedSec) / 2;
+    state[SPEED] += paceChangeMps;
     covariance.forEach(row => applyTransition(row, elapsedSec));
     covariance = transposeMatrix(covariance);
     covariance.forEach(row => applyTransition(row, elapsedSec));
@@ -119,10 +131,15 @@ export function createMotionFilter() {
       correctState(DISTANCE, errorM, getPositionVariance(fix));
     }
     timeMs = fix.t;
+    const distM = wrapDistance(state[DISTANCE]);
+    const speedMps = Math.max(0, state[SPEED]);
+    paceGain = estimatePaceGain(timeMs, distM, speedMps);
     return {
-      distM: wrapDistance(state[DISTANCE]),
-      speedMps: Math.max(0, state[SPEED]),
+      distM,
+      speedMps,
       accelerationMps2: state[ACCELERATION],
+      paceGain,
+      errorRadiusM: fix.errorRadiusM,
     };
   };
 }

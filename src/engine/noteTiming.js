@@ -3,10 +3,11 @@ import { getSignedDistance } from '../track';
 const MIN_SPEED_MPS = 5;
 // Deadlines assume that the driver may accelerate at least this hard.
 const ASSUMED_ACCELERATION_MPS2 = 2;
-const DEADLINE_MARGIN_SEC = 0.15;
-const DEADLINE_MARGIN_M = 10;
-// At a crawl, DEADLINE_MARGIN_M alone would exceed the shortest lead.
-const MAX_DEADLINE_MARGIN_SEC = 0.6;
+const DEADLINE_MARGIN_SEC = 0.3;
+// Added to the fix's own error radius.
+const DEADLINE_MARGIN_M = 8;
+// At a crawl, the margin in metres alone would exceed the shortest lead.
+const MAX_DEADLINE_MARGIN_SEC = 0.7;
 
 export function getEntryDistanceM(corner, motion) {
   return getSignedDistance(motion.distM, corner.entryDistM);
@@ -53,7 +54,7 @@ export function getMinSecondsUntilDue(corner, motion, leadSec) {
 export function getDeadlineSec(corner, motion) {
   const speedMps = Math.max(motion.speedMps, MIN_SPEED_MPS);
   const marginM = Math.min(
-    DEADLINE_MARGIN_M,
+    DEADLINE_MARGIN_M + motion.errorRadiusM,
     MAX_DEADLINE_MARGIN_SEC * speedMps,
   );
   const accelerationMps2 = Math.max(

@@ -5,6 +5,8 @@ const SPORTS_CAR = {
   brakingMps2: 9,
   accelerationMps2: 4.5,
   topSpeedMps: 75,
+  // The curvature by which the driver judges each point.
+  curvatures: track.racingLine.curvature,
 };
 
 /** Returns the length of the racing line between each point and the next. */
@@ -24,7 +26,7 @@ export function createPaceProfile({ lapTimeSec, vehicle = SPORTS_CAR }) {
   const { lateralMps2, brakingMps2, accelerationMps2, topSpeedMps } = vehicle;
   const { pointCount } = track;
   const stepsM = getRacingLineSteps();
-  const speeds = track.racingLine.curvature.map(curvature =>
+  const speeds = vehicle.curvatures.map(curvature =>
     Math.min(topSpeedMps, Math.sqrt(lateralMps2 / Math.abs(curvature))),
   );
   // Two laps in each direction carry the limits across the start of the loop.

@@ -1,31 +1,38 @@
 import { wrapDistance } from '../track';
+import { getReferenceSpeedChange } from './referencePace';
 
 // A driver holds one pedal position only briefly, so acceleration decays.
-const ACCELERATION_DECAY_SEC = 2.5;
-const DECELERATION_DECAY_SEC = 0.8;
+const ACCELERATION_DECAY_SEC = 1.2;
+const DIFFERENTIATION_STEP_SEC = 0.2;
 
-/** Extrapolates `motion` along the centreline by `elapsedSec`. */
+/** Extrapolates the filter's estimate along the centreline by `elapsedSec`. */
 export function predictMotion(
-  { distM, speedMps, accelerationMps2 },
+  { distM, speedMps, accelerationMps2, paceGain, errorRadiusM },
   elapsedSec,
 ) {
-  const decaySec =
-    accelerationMps2 >= 0
-      ? ACCELERATION_DECAY_SEC
-      : Math.min(
-          DECELERATION_DECAY_SEC,
-          Math.max(speedMps / -accelerationMps2, Number.EPSILON),
-        );
-  const remainingFraction = Math.exp(-elapsedSec / decaySec);
-  const totalSpeedChangeMps = accelerationMps2 * decaySec;
-  const speedChangeMps = totalSpeedChangeMps * (1 - remainingFraction);
+  function getSpeedAt(timeSec) {
+    const residualMps =
+      accelerationMps2 *
+      ACCELERATION_DECAY_SEC *
+      (1 - Math.exp(-timeSec / ACCELERATION_DECAY_SEC));
+    return Math.max(
+      0,
+      speedMps +
+        residualMps +
+        paceGain * getReferenceSpeedChange(distM, speedMps, timeSec),
+    );
+  }
+
+  const finalSpeedMps = getSpeedAt(elapsedSec);
+  // Simpson's rule.
+  const meanSpeedMps =
+    (speedMps + 4 * getSpeedAt(elapsedSec / 2) + finalSpeedMps) / 6;
   return {
-    distM: wrapDistance(
-      distM +
-        (speedMps + totalSpeedChangeMps) * elapsedSec -
-        speedChangeMps * decaySec,
-    ),
-    speedMps: Math.max(0, speedMps + speedChangeMps),
-    accelerationMps2: accelerationMps2 * remainingFraction,
+    distM: wrapDistance(distM + meanSpeedMps * elapsedSec),
+    errorRadiusM,
+    speedMps: finalSpeedMps,
+    accelerationMps2:
+      (getSpeedAt(elapsedSec + DIFFERENTIATION_STEP_SEC) - finalSpeedMps) /
+      DIFFERENTIATION_STEP_SEC,
   };
 }
