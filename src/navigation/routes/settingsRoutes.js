@@ -1,2 +1,3 @@
-// SEAT(drive): route name -> screen component
-export const settingsRoutes = {};
+import { SafetyNoticeReviewScreen } from '../../screens/SafetyNoticeReviewScreen';
+
+export const settingsRoutes = { SafetyNoticeReview: SafetyNoticeReviewScreen };
