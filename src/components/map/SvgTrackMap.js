@@ -1,4 +1,7 @@
-// SEAT(map)
-export function SvgTrackMap() {
-  return null;
+import { MapFrame } from './MapFrame';
+import { SvgScene } from './svg/SvgScene';
+
+/** The circuit-only map. It takes TrackMap's props and makes no request. */
+export function SvgTrackMap(props) {
+  return <MapFrame testID="circuit-map" {...props} Scene={SvgScene} />;
 }

@@ -1,4 +1,6 @@
-// SEAT(map)
-export function TrackMap() {
-  return null;
+import { useRuntime } from '../../contexts/RuntimeContext';
+
+export function TrackMap(props) {
+  const { CircuitMap } = useRuntime().services.map;
+  return <CircuitMap {...props} />;
 }

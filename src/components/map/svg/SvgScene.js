@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { getInitialCamera } from '../framing';
+import { createLabels, selectLabels } from '../labels';
+import { useCameraControl } from '../useCameraControl';
+import { splitTrace } from './chunks';
+import { createLayers } from './layers';
+import { MapGestures } from './MapGestures';
+import { ArrowOverlay, LabelOverlay, MarkerOverlay } from './overlays';
+import { getCoverage, isCovered } from './snapshot';
+import { TileLayer } from './TileLayer';
+import { useSvgRenderer } from './useSvgRenderer';
+
+function useLayers({ trace, showRacingLine }, rasterZoom) {
+  const traceChunks = useMemo(() => splitTrace(trace ?? []), [trace]);
+  return useMemo(
+    () => createLayers(rasterZoom, { showRacingLine, traceChunks }),
+    [rasterZoom, showRacingLine, traceChunks],
+  );
+}
+
+function useLabels({ corners, places, selectedPlaceId }, coverage, zoom) {
+  const labels = useMemo(
+    () => createLabels({ corners, places, selectedPlaceId }),
+    [corners, places, selectedPlaceId],
+  );
+  return useMemo(() => {
+    const nearbyLabels = labels.filter(label => isCovered(label, coverage));
+    return selectLabels(nearbyLabels, zoom);
+  }, [labels, coverage, zoom]);
+}
+
+export function SvgScene(props) {
+  const { viewport, markers, interactive } = props;
+  const { onPan, onCornerPress, onPlacePress } = props;
+  const [initialCamera] = useState(() => getInitialCamera(props));
+  const {
+    renderer,
+    sharedCamera,
+    sharedArrow,
+    hasArrow,
+    snapshotCamera,
+    rasterZoom,
+    handleCameraIdle,
+  } = useSvgRenderer(initialCamera);
+  useCameraControl(renderer, props);
+
+  const coverage = useMemo(
+    () => getCoverage(snapshotCamera, viewport),
+    [snapshotCamera, viewport],
+  );
+  const layers = useLayers(props, rasterZoom);
+  const labels = useLabels(props, coverage, snapshotCamera.zoom);
+
+  const content = (
+    <>
+      {/* The key replaces the tiles and their transform in the same commit. */}
+      <TileLayer
+        key={rasterZoom}
+        sharedCamera={sharedCamera}
+        layers={layers}
+        rasterZoom={rasterZoom}
+        coverage={coverage}
+      />
+      {labels.map(({ label, hasCaption }) => (
+        <LabelOverlay
+          key={label.key}
+          sharedCamera={sharedCamera}
+          label={label}
+          hasCaption={hasCaption}
+          onCornerPress={onCornerPress}
+          onPlacePress={onPlacePress}
+        />
+      ))}
+      {markers?.map(marker => (
+        <MarkerOverlay
+          key={marker.id}
+          sharedCamera={sharedCamera}
+          marker={marker}
+        />
+      ))}
+      {hasArrow ? (
+        <ArrowOverlay sharedCamera={sharedCamera} sharedArrow={sharedArrow} />
+      ) : null}
+    </>
+  );
+
+  return interactive ? (
+    <MapGestures
+      sharedCamera={sharedCamera}
+      onStart={onPan}
+      onIdle={handleCameraIdle}
+    >
+      {content}
+    </MapGestures>
+  ) : (
+    content
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useMemo } from 'react';
+import { getFixedCamera } from './framing';
+import { createPoseTracker, SAMPLE_INTERVAL_MS } from './poseTracker';
+
+/**
+ * Drives a map's camera and arrow from its props. `renderer` is a stable
+ * object with getCamera, setCamera, glideCamera, setArrow and glideArrow.
+ */
+export function useCameraControl(
+  renderer,
+  { camera, orientation, getPose, isActive, viewport },
+) {
+  const isFree = camera === 'free';
+  const isFollowing = camera === 'follow';
+  const getFollowedPose = isFollowing ? getPose : undefined;
+  // Compared by value, so that an inline `camera` object does not undo a pan.
+  const { fromDistM, toDistM, headingUp, lat, lon, radiusM } = camera;
+  const tracker = useMemo(() => createPoseTracker(renderer), [renderer]);
+
+  useEffect(() => {
+    if (!isFree && !getFollowedPose?.()) {
+      const target = { fromDistM, toDistM, headingUp, lat, lon, radiusM };
+      renderer.setCamera(getFixedCamera(target, viewport));
+    }
+  }, [
+    renderer,
+    viewport,
+    isFree,
+    getFollowedPose,
+    fromDistM,
+    toDistM,
+    headingUp,
+    lat,
+    lon,
+    radiusM,
+  ]);
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    function samplePose() {
+      tracker.addSample(getPose?.(), { isFollowing, viewport, orientation });
+    }
+    samplePose();
+    if (!getPose) {
+      return undefined;
+    }
+    // Animations run in real time, so this timer is not the injected clock's.
+    const intervalId = setInterval(samplePose, SAMPLE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [tracker, getPose, isActive, isFollowing, viewport, orientation]);
+}
