@@ -2,7 +2,7 @@ import { toLatLon, toLocalPoint } from '../../src/track';
 import { RADIANS_PER_DEGREE } from '../../src/utils/units';
 import { createRandom } from './random';
 
-const CORRUPT_SPEEDS_KMH = [138093, -1, 0, null, 420];
+const CORRUPT_SPEEDS_KMH = [138093, -1, 0, null, 420, 2];
 const FAULT_INTERVAL_FIX_COUNT = { min: 12, max: 30 };
 
 export function replaceFix(fixes, index, patch) {

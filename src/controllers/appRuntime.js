@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createI18n, resolveLanguage } from '../i18n';
 import { createDriveController, selectDriveOptions } from './driveController';
+import { createKeepAwakeController } from './keepAwakeController';
 import { createLearnController } from './learnController';
 import { createLiveDeltaController } from './liveDeltaController';
 import { createLocationController } from './locationController';
@@ -17,6 +18,7 @@ const CONTROLLER_FACTORIES = {
   learn: createLearnController,
   liveDelta: createLiveDeltaController,
   location: createLocationController,
+  keepAwake: createKeepAwakeController,
   trackInfo: createTrackInfoController,
   transfer: createTransferController,
 };

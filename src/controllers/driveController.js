@@ -60,6 +60,8 @@ export function createDriveController({
     for (const event of events) {
       if (event.type === 'speech') {
         voice.speak(event.text, options);
+      } else if (event.mode === 'circuit' && options.voiceOn) {
+        voice.warmUp();
       }
     }
     const wakeAtMs = voice.wakeBeforeNote(

@@ -2,6 +2,7 @@ import { MS_PER_SECOND } from '../utils/units';
 
 // Keeps the output open if the note then comes later than predicted.
 const WAKE_OVERRUN_MS = 1000;
+const WARM_UP_DURATION_MS = 500;
 
 /** Drives the speech service, and calls `onFinish` when an utterance ends. */
 export function createVoiceChannel(speech, onFinish) {
@@ -26,6 +27,13 @@ export function createVoiceChannel(speech, onFinish) {
     if (currentUtterance) {
       currentUtterance = null;
       speech.stop();
+    }
+  }
+
+  /** Loads the voice, which can delay the first utterance by a second. */
+  function warmUp() {
+    if (!currentUtterance) {
+      speech.wakeOutput(WARM_UP_DURATION_MS);
     }
   }
 
@@ -57,6 +65,7 @@ export function createVoiceChannel(speech, onFinish) {
   return {
     speak,
     stop,
+    warmUp,
     wakeBeforeNote,
     isSpeaking: () => currentUtterance !== null,
   };

@@ -5,8 +5,8 @@ import { getDistanceBetween, MAX_SPEED_MPS } from './fix';
 import { createGate, findCrossingFraction } from './gates';
 
 const REARM_DISTANCE_M = 500;
-// Over a gap in this range, the chord between two fixes can miss a gate on a bend.
-const CHORD_GAP_MS = { min: 2500, max: 120000 };
+const GATE_HALF_WIDTH_M = 25;
+const MAX_GAP_MS = 120000;
 
 const TIMING_LINES = [
   track.startLine,
@@ -15,9 +15,16 @@ const TIMING_LINES = [
   track.bridgeLine,
 ];
 
+/**
+ * Finds a crossing whose chord misses the gate, because it spans a gap on a
+ * bend or because one of its two fixes is displaced sideways.
+ */
 function findFractionAlongCircuit(line, fromMatch, toMatch) {
   const gapMs = toMatch.fix.t - fromMatch.fix.t;
-  if (gapMs < CHORD_GAP_MS.min || gapMs > CHORD_GAP_MS.max) {
+  if (
+    gapMs > MAX_GAP_MS ||
+    Math.min(fromMatch.offsetM, toMatch.offsetM) > GATE_HALF_WIDTH_M
+  ) {
     return null;
   }
   const stepM = getSignedDistance(fromMatch.distM, toMatch.distM);

@@ -22,8 +22,8 @@ const ENTRY_UPDATE_DELAY_MS = 20;
 export function createEngine(initialOptions) {
   let events = [];
   const emitEvent = event => events.push(event);
-  const filterFix = createFixFilter();
   const locator = createLocator();
+  const filterFix = createFixFilter(locator.isExpected);
   const { modeDetector } = locator;
   const noteScheduler = createNoteScheduler();
   const announcer = createAnnouncer(noteScheduler, emitEvent);

@@ -38,8 +38,10 @@ export function normalizeFix(rawFix) {
     isSpeedMeasured,
     // Android reports an unknown heading as exactly 0.
     headingDeg: headingDeg > 0 && headingDeg <= 360 ? headingDeg : null,
-    // The direction of travel according to the positions alone.
+    // The direction of travel over the last second.
     courseDeg: null,
+    // The time of an outlier that was discarded just before this fix.
+    outlierTimeMs: null,
   };
 }
 

@@ -58,12 +58,20 @@ function matchesReportedSpeeds(from, to) {
   );
 }
 
+function followsFrom(reference, fix) {
+  return (
+    matchesVelocity(reference, fix, reference) &&
+    matchesReportedSpeeds(reference, fix)
+  );
+}
+
 /**
  * Returns a function that takes each normalized fix and returns the fixes
  * accepted by it, oldest first. A fix that does not follow from the last
  * accepted one is held back until later fixes confirm it, or else discarded.
+ * `isExpected(fix)` accepts a fix that fits the prediction along the circuit.
  */
-export function createFixFilter() {
+export function createFixFilter(isExpected) {
   let resolveVelocity = null;
   let lastFix = null;
   let heldFixes = [];
@@ -113,11 +121,11 @@ export function createFixFilter() {
       return [];
     }
     const reference = getReference(fix);
-    if (
-      reference &&
-      matchesVelocity(reference, fix, reference) &&
-      matchesReportedSpeeds(reference, fix)
-    ) {
+    if (reference && (followsFrom(reference, fix) || isExpected(fix))) {
+      fix.outlierTimeMs =
+        heldFixes.find(
+          held => !held.isWeak && held.t > reference.t && held.t < fix.t,
+        )?.t ?? null;
       return acceptFixes([fix]);
     }
     heldFixes = continuesHeldFixes(fix) ? [...heldFixes, fix] : [fix];

@@ -79,7 +79,14 @@ export function createLapTimer(emitEvent) {
   }
 
   function addFix(fix, match, isOnCircuit) {
-    const gapMs = fix.t - previousTimeMs;
+    // A discarded outlier was no gap in the signal.
+    const gapMs =
+      fix.outlierTimeMs === null
+        ? fix.t - previousTimeMs
+        : Math.max(
+            fix.outlierTimeMs - previousTimeMs,
+            fix.t - fix.outlierTimeMs,
+          );
     previousTimeMs = fix.t;
     // No lap can be timed across a step back of the receiver's clock.
     laps.forEach((lap, layout) =>

@@ -1,4 +1,6 @@
+import { getPointAt } from '../track';
 import { MS_PER_SECOND } from '../utils/units';
+import { getDistanceBetween } from './fix';
 import { createModeDetector } from './modeDetector';
 import { createMotionFilter } from './motionFilter';
 import { predictMotion } from './prediction';
@@ -8,6 +10,7 @@ import { createTravelDetector } from './travelDetector';
 // Long enough to bridge two missing fixes and a rejected one at 1 Hz.
 export const MAX_PREDICTION_MS = 4200;
 const ABSENCE_DURATION_MS = 30000;
+const EXPECTED_POSITION_RADIUS_M = 15;
 const MAX_DELIVERY_DELAY_MS = 2000;
 const CLOCK_RATE_TOLERANCE = 1.02;
 // After this long, a weak position is better than further prediction.
@@ -40,6 +43,17 @@ export function createLocator() {
       !fix.isWeak ||
       (fix.errorRadiusM <= MATCH_RADIUS_M &&
         measuredAtMs - estimate?.measuredAtMs > WEAK_FIX_HOLD_OFF_MS)
+    );
+  }
+
+  function isExpected(fix) {
+    const elapsedMs = fix.t - estimate?.match.fix.t;
+    if (!(elapsedMs > 0 && elapsedMs < MAX_PREDICTION_MS)) {
+      return false;
+    }
+    const { distM } = predictMotion(estimate.motion, elapsedMs / MS_PER_SECOND);
+    return (
+      getDistanceBetween(getPointAt(distM), fix) <= EXPECTED_POSITION_RADIUS_M
     );
   }
 
@@ -83,6 +97,7 @@ export function createLocator() {
 
   return {
     modeDetector,
+    isExpected,
     addFix,
     hasLeftCircuit,
     getMotionAt,

@@ -71,8 +71,10 @@ export function createNoteScheduler() {
   }
 
   function canSayBeforeEntry({ corner, phrases }, motion) {
+    // Just after joining, the position has not been smoothed yet.
+    const marginM = lastCalledIndex === null ? motion.errorRadiusM : 0;
     return (
-      getEntryDistanceM(corner, motion) >
+      getEntryDistanceM(corner, motion) - marginM >
       phrases.call.durationSec * motion.speedMps
     );
   }

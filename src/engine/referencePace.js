@@ -1,7 +1,7 @@
-import { track, wrapDistance } from '../track';
-import { clamp, interpolate } from '../utils/math';
+import { clamp } from '../utils/math';
 import { MS_PER_SECOND } from '../utils/units';
 import { createPaceProfile } from './paceProfile';
+import { interpolateAtDistance } from './trajectory';
 
 const SAMPLE_INTERVAL_MS = { min: 900, max: 1500 };
 // Each sample's weight halves after about 35 further samples.
@@ -15,13 +15,7 @@ const MAX_SPEED_CHANGE_MPS = 15;
 const referenceSpeeds = createPaceProfile({ lapTimeSec: 600 });
 
 function getReferenceSpeed(distM) {
-  const fractionalIndex = wrapDistance(distM) / track.stepM;
-  const index = Math.floor(fractionalIndex);
-  return interpolate(
-    referenceSpeeds[index % track.pointCount],
-    referenceSpeeds[(index + 1) % track.pointCount],
-    fractionalIndex - index,
-  );
+  return interpolateAtDistance(referenceSpeeds, distM);
 }
 
 /**

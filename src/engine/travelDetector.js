@@ -8,7 +8,8 @@ const MIN_PROGRESS_M = 1;
 // Without a measured speed, position drift alone looks like slow movement.
 const MIN_UNMEASURED_PROGRESS_M = 20;
 const WRONG_WAY_DISTANCE_M = 25;
-const MAX_REVERSE_DISTANCE_M = 50;
+// Bounds the memory of earlier travel in either direction.
+const MAX_PROGRESS_M = 50;
 // A car crawling this far from the centreline is in a car park.
 const CAR_PARK_OFFSET_M = 25;
 
@@ -19,7 +20,6 @@ const CAR_PARK_OFFSET_M = 25;
 export function createTravelDetector() {
   let movingSinceMs = null;
   let progressM = 0;
-  let reverseDistanceM = 0;
 
   return function detectTravel(match, speedMps) {
     const { fix } = match;
@@ -32,23 +32,21 @@ export function createTravelDetector() {
     }
     if (movingSinceMs === null || match.progressM === null) {
       movingSinceMs = fix.t;
-      progressM = 0;
+      progressM = Math.min(progressM, 0);
     } else {
-      progressM = Math.max(0, progressM + match.progressM);
-      reverseDistanceM = clamp(
-        reverseDistanceM - match.progressM,
-        0,
-        MAX_REVERSE_DISTANCE_M,
+      progressM = clamp(
+        progressM + match.progressM,
+        -MAX_PROGRESS_M,
+        MAX_PROGRESS_M,
       );
     }
-    if (reverseDistanceM > WRONG_WAY_DISTANCE_M) {
+    if (progressM < -WRONG_WAY_DISTANCE_M) {
       return 'wrongWay';
     }
-    const isReversing = !match.isFacingForward && match.progressM < 0;
     const hasProgressed =
       fix.t - movingSinceMs >= MIN_MOVING_DURATION_MS &&
       progressM >=
         (fix.isSpeedMeasured ? MIN_PROGRESS_M : MIN_UNMEASURED_PROGRESS_M);
-    return hasProgressed && !isReversing ? 'forward' : 'standing';
+    return hasProgressed ? 'forward' : 'standing';
   };
 }

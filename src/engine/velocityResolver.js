@@ -5,20 +5,21 @@ import { getDistanceBetween } from './fix';
 // Over a shorter baseline, position jitter would dominate the displacement.
 const BASELINE_MS = 900;
 const MIN_COURSE_DISTANCE_M = 4;
-const MAX_ACCELERATION_MPS2 = 40 / KMH_PER_MPS;
-const MAX_DECELERATION_MPS2 = 65 / KMH_PER_MPS;
-const MAX_HEADING_ERROR_DEG = 60;
+const MAX_UNCONFIRMED_ACCELERATION_MPS2 = 35 / KMH_PER_MPS;
+const MIN_CONFIRMED_FRACTION = 0.25;
+const MAX_TURN_RATE_DEG_PER_SEC = 60;
 
-function isReportedSpeedPlausible(fix, previous, isDisplaced) {
-  // Android reports an unknown speed as exactly 0.
-  if (fix.speedMps === 0 && isDisplaced) {
-    return false;
-  }
+/** A sudden change of the reported speed must show in the positions too. */
+function isReportedSpeedPlausible(fix, previous, derivedSpeedMps) {
   const elapsedSec = Math.max(1, (fix.t - previous.t) / MS_PER_SECOND);
-  const accelerationMps2 = (fix.speedMps - previous.speedMps) / elapsedSec;
+  const toleranceMps = MAX_UNCONFIRMED_ACCELERATION_MPS2 * elapsedSec;
+  const changeMps = fix.speedMps - previous.speedMps;
+  // The derived speed is a mean, so a real change moves it about half as far.
+  const confirmedFraction = (derivedSpeedMps - previous.speedMps) / changeMps;
   return (
-    accelerationMps2 <= MAX_ACCELERATION_MPS2 &&
-    accelerationMps2 >= -MAX_DECELERATION_MPS2
+    Math.abs(changeMps) <= toleranceMps ||
+    (confirmedFraction > MIN_CONFIRMED_FRACTION &&
+      Math.abs(fix.speedMps - derivedSpeedMps) <= toleranceMps)
   );
 }
 
@@ -33,29 +34,32 @@ export function createVelocityResolver() {
     const origin = history[0];
     const previous = history[history.length - 1];
     const distanceM = getDistanceBetween(origin, fix);
+    const baselineSec = (fix.t - origin.t) / MS_PER_SECOND;
+    const isWeak = fix.isWeak || origin.isWeak;
     const isDisplaced =
-      distanceM > Math.max(MIN_COURSE_DISTANCE_M, fix.errorRadiusM);
-
-    fix.isSpeedMeasured &&= isReportedSpeedPlausible(
-      fix,
-      previous,
-      isDisplaced,
-    );
-    if (!fix.isSpeedMeasured) {
-      fix.speedMps = fix.isWeak
+      !isWeak && distanceM > Math.max(MIN_COURSE_DISTANCE_M, fix.errorRadiusM);
+    const derivedSpeedMps =
+      isWeak || fix.t - origin.t < BASELINE_MS
         ? previous.speedMps
-        : (distanceM * MS_PER_SECOND) / (fix.t - origin.t);
+        : distanceM / baselineSec;
+
+    // Android reports an unknown speed as exactly 0.
+    const isFalseZero = fix.speedMps === 0 && isDisplaced;
+    if (
+      !fix.isSpeedMeasured ||
+      isFalseZero ||
+      !(isWeak || isReportedSpeedPlausible(fix, previous, derivedSpeedMps))
+    ) {
+      fix.isSpeedMeasured = false;
+      fix.speedMps = derivedSpeedMps;
     }
-    fix.courseDeg =
-      distanceM > MIN_COURSE_DISTANCE_M &&
-      (!fix.isWeak || distanceM > 2 * fix.errorRadiusM)
-        ? getBearingDeg(fix.x - origin.x, fix.y - origin.y)
-        : previous.courseDeg;
+    fix.courseDeg = isDisplaced
+      ? getBearingDeg(fix.x - origin.x, fix.y - origin.y)
+      : (fix.headingDeg ?? previous.courseDeg);
     const isHeadingContradicted =
       isDisplaced &&
-      !fix.isWeak &&
       Math.abs(getTurnDeg(fix.courseDeg, fix.headingDeg)) >
-        MAX_HEADING_ERROR_DEG * Math.max(1, (fix.t - origin.t) / MS_PER_SECOND);
+        MAX_TURN_RATE_DEG_PER_SEC * Math.max(1, baselineSec);
     if (fix.headingDeg === null || isHeadingContradicted) {
       fix.headingDeg = fix.courseDeg;
     }
@@ -68,8 +72,6 @@ export function createVelocityResolver() {
     if (history.length > 0) {
       deriveVelocity(fix);
     }
-    if (!fix.isWeak || history.length === 0) {
-      history.push(fix);
-    }
+    history.push(fix);
   };
 }

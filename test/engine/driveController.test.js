@@ -97,7 +97,10 @@ test('the audio output is woken one lead-in before a note', async () => {
 
   const [firstCall] = await playFixes();
 
-  expect(firstCall.spokenAtMs - wakeTimesMs[0]).toBeCloseTo(1000, -2);
+  expect(
+    firstCall.spokenAtMs -
+      wakeTimesMs.findLast(timeMs => timeMs < firstCall.spokenAtMs),
+  ).toBeCloseTo(1000, -2);
 });
 
 test('muting cuts the current note at once', async () => {

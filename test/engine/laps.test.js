@@ -134,6 +134,34 @@ test.each([35, 215])(
   },
 );
 
+test('a fix displaced 30 m sideways at the line does not lose the lap', async () => {
+  const { fixes } = simulateLaps({ speedKmh: 100, driftM: 0 });
+  const lineIndex = RUN_UP_M / (100 / 3.6);
+  const displacedFix = {
+    ...displaceFix(fixes[lineIndex], 30, 215),
+    accuracyM: 12,
+  };
+
+  expect(
+    await listLaps(replaceFix(fixes, lineIndex, displacedFix)),
+  ).toMatchObject([{ valid: true }]);
+});
+
+test('an outlier after a 3 s gap leaves the lap valid', async () => {
+  const fixes = removeFixes(200, 2);
+
+  expectOneAccurateLap(
+    await listLaps(replaceFix(fixes, 200, displaceFix(fixes[200], 900, 0))),
+    50,
+  );
+});
+
+test('a route along the centreline at a steady 200 km/h is a valid lap', async () => {
+  expect(await listLaps(simulateLaps({ speedKmh: 200 }).fixes)).toMatchObject([
+    { valid: true },
+  ]);
+});
+
 test('five minutes parked on the line add no lap', async () => {
   const stops = [{ atM: RUN_UP_M + track.lengthM, durationSec: 300 }];
 

@@ -2,6 +2,7 @@ import about from './about.json';
 import cautions from './cautions.json';
 import common from './common.json';
 import compare from './compare.json';
+import device from './device.json';
 import drive from './drive.json';
 import learn from './learn.json';
 import map from './map.json';
@@ -18,6 +19,7 @@ export const de = {
   cautions,
   common,
   compare,
+  device,
   drive,
   learn,
   map,
