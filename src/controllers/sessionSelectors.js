@@ -46,3 +46,9 @@ export function selectLap(state, lapId) {
   const session = lapId && selectSession(state, parseLapId(lapId).sessionId);
   return session?.laps.find(lap => lap.id === lapId) ?? null;
 }
+
+/** Returns the fastest other valid lap with the layout of `lap`, or null. */
+export function selectReferenceLap({ sessions }, lap) {
+  const otherLaps = listLaps(sessions).filter(({ id }) => id !== lap.id);
+  return findBestLap(otherLaps, lap.layout);
+}

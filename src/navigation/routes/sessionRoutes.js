@@ -1,2 +1,7 @@
-// SEAT(sessions): route name -> screen component
-export const sessionRoutes = {};
+import { LapDetailScreen } from '../../screens/LapDetailScreen';
+import { SessionSummaryScreen } from '../../screens/SessionSummaryScreen';
+
+export const sessionRoutes = {
+  SessionSummary: SessionSummaryScreen,
+  LapDetail: LapDetailScreen,
+};

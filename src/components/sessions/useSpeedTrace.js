@@ -1,0 +1,7 @@
+import { useMemo } from 'react';
+import { createSpeedTrace } from '../map/speedTrace';
+import { downsampleFixes } from './traceFixes';
+
+export function useSpeedTrace(fixes) {
+  return useMemo(() => createSpeedTrace(downsampleFixes(fixes)), [fixes]);
+}
