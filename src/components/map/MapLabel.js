@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { mapColors, mapSizes } from '../../constants/mapTheme';
@@ -6,14 +7,25 @@ import { AppText } from '../ui';
 import { MapSymbol } from './MapSymbol';
 import { PLACE_ICONS } from './placeIcons';
 
-function CornerPill({ label: { key, corner }, onPress }) {
+/** Returns a label's text for screen readers. */
+export function describeLabel({ corner, place }, t) {
+  if (corner) {
+    const { direction, severity, name } = corner;
+    return t(`map.corner.${direction}`, { severity, name });
+  }
+  return place
+    ? t(`map.place.${place.kind}`, { name: place.name })
+    : t('map.circuitName');
+}
+
+function CornerPill({ label, onPress }) {
   const { t } = useTranslation();
-  const { direction, severity, name } = corner;
+  const { direction, severity } = label.corner;
   return (
     <MapSymbol
-      testID={`map-${key}`}
-      label={t(`map.corner.${direction}`, { severity, name })}
-      onPress={onPress && (() => onPress(corner))}
+      testID={`map-${label.key}`}
+      label={describeLabel(label, t)}
+      onPress={onPress && (() => onPress(label.corner))}
     >
       <View style={[styles.pill, { backgroundColor: gradeColors[severity] }]}>
         <AppText
@@ -29,14 +41,15 @@ function CornerPill({ label: { key, corner }, onPress }) {
   );
 }
 
-function PlacePin({ label: { key, place, isSelected }, hasCaption, onPress }) {
+function PlacePin({ label, hasCaption, onPress }) {
   const { t } = useTranslation();
+  const { place, isSelected } = label;
   const Icon = PLACE_ICONS[place.kind];
   return (
     <MapSymbol
-      testID={`map-${key}`}
+      testID={`map-${label.key}`}
       caption={hasCaption ? place.name : undefined}
-      label={t(`map.place.${place.kind}`, { name: place.name })}
+      label={describeLabel(label, t)}
       onPress={onPress && (() => onPress(place))}
     >
       <View style={[styles.pin, isSelected && styles.selectedPin]}>
@@ -47,7 +60,12 @@ function PlacePin({ label: { key, place, isSelected }, hasCaption, onPress }) {
 }
 
 /** Draws one label of `selectLabels`. */
-export function MapLabel({ label, hasCaption, onCornerPress, onPlacePress }) {
+export const MapLabel = memo(function MapLabelView({
+  label,
+  hasCaption,
+  onCornerPress,
+  onPlacePress,
+}) {
   const { t } = useTranslation();
   switch (label.type) {
     case 'corner':
@@ -63,7 +81,7 @@ export function MapLabel({ label, hasCaption, onCornerPress, onPlacePress }) {
     default:
       return <MapSymbol caption={t('map.circuitName')} />;
   }
-}
+});
 
 export function MarkerDot({ marker }) {
   return (
