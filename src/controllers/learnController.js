@@ -15,6 +15,7 @@ import {
 } from '../storage/learnSchema';
 import { createVersionedValue } from '../storage/versionedValue';
 import { corners as bundledCorners } from '../track';
+import { createLearnVoice } from './learnVoice';
 
 /** Owns the driver's own notes and quiz progress, both by corner id. */
 export function createLearnController(runtime) {
@@ -25,6 +26,7 @@ export function createLearnController(runtime) {
     ownNotes: {},
     quizProgress: {},
   }));
+  const voice = createLearnVoice(runtime);
   const storedNotes = createVersionedValue({
     keyValueStore,
     key: OWN_NOTES_KEY,
@@ -126,6 +128,7 @@ export function createLearnController(runtime) {
 
   return {
     store,
+    voice,
     load,
     setOwnNote,
     resetOwnNote,
@@ -133,6 +136,7 @@ export function createLearnController(runtime) {
     exportBackup,
     restoreBackup,
     reset,
+    dispose: voice.dispose,
   };
 }
 

@@ -1,5 +1,5 @@
 import { corners } from '../../track';
-import { CAUTION_IDS } from '../../track/cautions';
+import { CAUTION_IDS, isCriticalCaution } from '../../track/cautions';
 
 export const GRADES = [1, 2, 3, 4, 5, 6];
 
@@ -34,4 +34,12 @@ function applyOwnNote(bundledCorner, { severity, caution } = {}) {
 /** Returns the bundled corners with `ownNotes` (by corner id) applied. */
 export function applyOwnNotes(ownNotes) {
   return corners.map(corner => applyOwnNote(corner, ownNotes[corner.id]));
+}
+
+/** Returns the bundled jump or crest that `caution` would silence, or null. */
+export function findRemovedWarning(cornerId, caution) {
+  const bundledCaution = getBundledCorner(cornerId).caution;
+  return isCriticalCaution(bundledCaution) && caution !== bundledCaution
+    ? bundledCaution
+    : null;
 }

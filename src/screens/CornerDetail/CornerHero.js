@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { CornerHeadline } from '../../components/learn/CornerHeadline';
+import { MapCard } from '../../components/learn/MapCard';
+import { AppText, Figure } from '../../components/ui';
+import { spacing } from '../../constants/theme';
+import { getLapDistance } from '../../engine/learning/cornerGuide';
+import { useFormat } from '../../hooks/useFormat';
+import { corners, getForwardDistance, wrapDistance } from '../../track';
+
+const SURROUNDING_TRACK_M = 60;
+
+export function CornerHero({ corner }) {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormat();
+  const labelledCorners = useMemo(() => [corner], [corner]);
+  const camera = useMemo(
+    () => ({
+      fromDistM: wrapDistance(corner.entryDistM - SURROUNDING_TRACK_M),
+      toDistM: wrapDistance(corner.exitDistM + SURROUNDING_TRACK_M),
+      headingUp: true,
+    }),
+    [corner],
+  );
+  const lengthM = getForwardDistance(corner.entryDistM, corner.exitDistM);
+
+  return (
+    <MapCard
+      accessibilityLabel={t('learn.detail.map', { name: corner.name })}
+      camera={camera}
+      corners={labelledCorners}
+      showRacingLine
+    >
+      <AppText variant="label">
+        {t('learn.detail.position', {
+          seq: corner.seq,
+          total: corners.length,
+          distance: formatDistance(getLapDistance(corner)),
+        })}
+      </AppText>
+      <CornerHeadline corner={corner} />
+      <View style={styles.figures}>
+        <Figure
+          variant="figureSmall"
+          label={t('learn.detail.radius')}
+          unit="m"
+          value={corner.radiusM}
+          style={styles.figure}
+        />
+        <Figure
+          variant="figureSmall"
+          label={t('learn.detail.length')}
+          unit="m"
+          value={Math.round(lengthM)}
+          style={styles.figure}
+        />
+        <Figure
+          variant="figureSmall"
+          label={t('learn.detail.angle')}
+          value={`${corner.angleDeg}°`}
+          style={styles.figure}
+        />
+      </View>
+    </MapCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', gap: spacing.sm },
+  figure: { flex: 1 },
+});
