@@ -10,7 +10,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { TrackMap } from '../components/map/TrackMap';
 import { AppText, Button, Screen, SegmentedControl } from '../components/ui';
-import { colors, radii, spacing } from '../constants/theme';
+import { radii, spacing } from '../constants/theme';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useLiveStore } from '../hooks/useLiveStore';

@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import Binoculars from 'lucide-react-native/icons/binoculars';
-import Fuel from 'lucide-react-native/icons/fuel';
 import LogIn from 'lucide-react-native/icons/log-in';
-import SquareParking from 'lucide-react-native/icons/square-parking';
 import { useTranslation } from 'react-i18next';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLiveStore } from '../../hooks/useLiveStore';
 import { getCourse, listPlaces, PLACE_CATEGORIES } from '../../visitor/places';
+import { PLACE_ICONS } from '../map/placeIcons';
 import { Card, Touchable } from '../ui';
 import { InstrumentText } from '../ui/InstrumentText';
 import { useCourseTexts } from './useCourseTexts';
 
-const CATEGORY_ICONS = {
-  entrance: LogIn,
-  parking: SquareParking,
-  viewing: Binoculars,
-  fuel: Fuel,
-};
+const CATEGORY_ICONS = { ...PLACE_ICONS, entrance: LogIn };
 
 function NearestPlace({ category, position }) {
   const { t } = useTranslation();

@@ -1,26 +1,32 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { AppText, Card, Figure } from '../../components/ui';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLiveStore } from '../../hooks/useLiveStore';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { findCurrentSection, formatCoordinates } from '../../visitor/help';
 
-function selectWarning({ isSignalLost, isWeakGps }) {
-  if (isSignalLost) {
-    return 'signalLost';
+/**
+ * Returns the latest drive state that had a position. Dialling sends the app
+ * to the background, where the drive controller forgets the position.
+ */
+function useLastLocatedState() {
+  const currentState = useLiveStore(useRuntime().drive.store, state => state);
+  const [locatedState, setLocatedState] = useState(currentState);
+  if (currentState.position === null) {
+    return { ...locatedState, isSignalLost: true };
   }
-  return isWeakGps ? 'weakGps' : null;
+  if (currentState !== locatedState) {
+    setLocatedState(currentState);
+  }
+  return currentState;
 }
 
 function UnknownPosition() {
   const { t } = useTranslation();
-  const { location } = useRuntime();
-  const isGranted = useStore(
-    location.store,
-    state => state.status === 'granted',
-  );
+  const isGranted = useLocationStatus() === 'granted';
   return (
     <Card style={styles.card}>
       <AppText variant="heading">
@@ -35,10 +41,7 @@ function UnknownPosition() {
 
 export function PositionCard() {
   const { t } = useTranslation();
-  const { drive } = useRuntime();
-  const position = useLiveStore(drive.store, state => state.position);
-  const distM = useLiveStore(drive.store, state => state.distM);
-  const warning = useLiveStore(drive.store, selectWarning);
+  const { position, distM, isSignalLost, isWeakGps } = useLastLocatedState();
   if (position === null) {
     return <UnknownPosition />;
   }
@@ -51,13 +54,13 @@ export function PositionCard() {
       <Figure
         label={t(`visitor.help.${isEstimate ? 'nearestSection' : 'section'}`)}
         value={section?.name ?? t('visitor.help.offCircuit')}
-        variant="title"
+        variant={section ? 'title' : 'heading'}
       />
       <Figure label={t('visitor.help.latitude')} value={latitude} />
       <Figure label={t('visitor.help.longitude')} value={longitude} />
-      {warning ? (
+      {isSignalLost || isWeakGps ? (
         <AppText variant="captionStrong" color={colors.amber}>
-          {t(`visitor.help.${warning}`)}
+          {t(`visitor.help.${isSignalLost ? 'signalLost' : 'weakGps'}`)}
         </AppText>
       ) : null}
     </Card>
