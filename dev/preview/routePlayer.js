@@ -20,6 +20,7 @@ export const ROUTE_SIMULATORS = {
 /** Plays fixes into `location`, restamped to `clock`, while the app watches. */
 export function createRoutePlayer({ clock, location }) {
   let timerId = null;
+  let progress = 0;
 
   function playFixes(fixes) {
     const delaysMs = getDeliveryDelays(fixes);
@@ -34,6 +35,7 @@ export function createRoutePlayer({ clock, location }) {
         );
         return;
       }
+      progress = (index + 1) / fixes.length;
       timeOffsetMs ??= clock.getEpochMs() - fixes[index].t;
       if (index + 1 < fixes.length) {
         timerId = clock.setTimeout(
@@ -45,6 +47,7 @@ export function createRoutePlayer({ clock, location }) {
     }
 
     clock.clearTimeout(timerId);
+    progress = 0;
     if (fixes.length > 0) {
       deliverFix(0);
     }
@@ -55,5 +58,5 @@ export function createRoutePlayer({ clock, location }) {
     playFixes(ROUTE_SIMULATORS[routeName]?.().fixes ?? []);
   }
 
-  return { playFixes, playRoute };
+  return { playFixes, playRoute, getProgress: () => progress };
 }

@@ -17,9 +17,12 @@ export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {
   async function advance(durationMs) {
     const totalMs = getTimeSinceTickMs() + durationMs;
     isAdvancing = true;
-    await virtualClock.advance(totalMs);
-    isAdvancing = false;
-    lastTickAtMs = performance.now();
+    try {
+      await virtualClock.advance(totalMs);
+    } finally {
+      isAdvancing = false;
+      lastTickAtMs = performance.now();
+    }
   }
 
   function getMonotonicMs() {
@@ -35,6 +38,7 @@ export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {
       virtualClock.setTimeout(callback, delayMs + getTimeSinceTickMs()),
     clearTimeout: virtualClock.clearTimeout,
     advance,
+    getSpeed: () => speed,
     async setSpeed(nextSpeed) {
       await advance(0);
       speed = nextSpeed;
