@@ -1,6 +1,10 @@
 import { STANDING_SPEED_MPS } from '../engine/travelDetector';
 import { KMH_PER_MPS } from '../utils/units';
 
+export function selectHasPosition({ position }) {
+  return position !== null;
+}
+
 export function selectIsOnCircuit({ mode }) {
   return mode === 'circuit';
 }

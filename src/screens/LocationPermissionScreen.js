@@ -56,10 +56,7 @@ export function LocationPermissionScreen() {
     >
       {status === 'undetermined' ? null : <PermissionBanner status={status} />}
       <View style={styles.mapFrame}>
-        <TrackMap
-          accessibilityLabel={t('drive.mapLabel')}
-          style={StyleSheet.absoluteFill}
-        />
+        <TrackMap style={StyleSheet.absoluteFill} />
       </View>
       <Card style={styles.reasons}>
         {Object.entries(REASON_ICONS).map(([reasonId, icon]) => (

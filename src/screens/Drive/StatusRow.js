@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useTranslation } from 'react-i18next';
+import { StatusChip } from '../../components/trackInfo/StatusChip';
+import { IconButton } from '../../components/ui';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { useLocationStatus } from '../../hooks/useLocationStatus';
+import { PositionChips } from './PositionChips';
+
+/** The chips and the Help button at the top of the map. */
+export function StatusRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isGranted = useLocationStatus() === 'granted';
+  return (
+    <View style={styles.row}>
+      <View aria-live="polite" style={styles.chips}>
+        <StatusChip />
+        {isGranted ? <PositionChips /> : null}
+      </View>
+      <IconButton
+        icon={LifeBuoy}
+        label={t('drive.controls.help')}
+        color={colors.lightRed}
+        size={sizes.driveControl}
+        onPress={() => navigation.navigate('Help')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

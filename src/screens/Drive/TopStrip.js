@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Card } from '../../components/ui';
+import { InstrumentText } from '../../components/ui/InstrumentText';
+import { radii, spacing } from '../../constants/theme';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import {
+  selectHasPosition,
+  selectIsOnCircuit,
+} from '../../controllers/driveSelectors';
+import { useFormat } from '../../hooks/useFormat';
+import { useSetting } from '../../hooks/useSetting';
+import { getSectionAt } from '../../track';
+import { LapTimes } from './LapTimes';
+import { useDriveState } from './useDriveState';
+
+// Fits three digits, so that the lap time stays in position.
+const SPEED_WIDTH = 112;
+
+function Speed() {
+  const { formatSpeed } = useFormat();
+  const speedText = useDriveState(state => formatSpeed(state.speedKmh));
+  return (
+    <InstrumentText
+      testID="speed"
+      variant="figureLarge"
+      allowFontScaling={false}
+    >
+      {speedText}
+    </InstrumentText>
+  );
+}
+
+function selectSectionName({ distM }) {
+  return distM === null ? null : getSectionAt(distM).name;
+}
+
+function SectionName() {
+  const { t } = useTranslation();
+  const name = useDriveState(selectSectionName);
+  return name ? (
+    <View accessible style={styles.section}>
+      <InstrumentText variant="label">
+        {t('drive.strip.section')}
+      </InstrumentText>
+      <InstrumentText variant="figureSmall" numberOfLines={2}>
+        {name}
+      </InstrumentText>
+    </View>
+  ) : null;
+}
+
+/** The speed and, on the circuit, the lap times or else the section's name. */
+export function TopStrip({ isCompact }) {
+  const { t } = useTranslation();
+  const { sessions } = useRuntime();
+  const { speedUnit } = useFormat();
+  const hasPosition = useDriveState(selectHasPosition);
+  const isOnCircuit = useDriveState(selectIsOnCircuit);
+  const laps = useStore(sessions.store, state => state.activeSession?.laps);
+  const hasLapTimes = useSetting('lapTimes') === 'shown' && laps !== undefined;
+
+  if (!hasPosition) {
+    return null;
+  }
+  return (
+    <Card
+      style={[
+        styles.strip,
+        isCompact && styles.compactStrip,
+        !isOnCircuit && styles.speedOnly,
+      ]}
+    >
+      <View accessible style={styles.speed}>
+        <InstrumentText variant="label">
+          {t('drive.strip.speed', { unit: speedUnit })}
+        </InstrumentText>
+        <Speed />
+      </View>
+      {isOnCircuit && hasLapTimes ? <LapTimes laps={laps} /> : null}
+      {isOnCircuit && !hasLapTimes ? <SectionName /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', gap: spacing.lg, borderRadius: radii.xl },
+  compactStrip: { gap: spacing.sm, paddingVertical: spacing.sm },
+  speedOnly: { alignSelf: 'flex-start' },
+  speed: { minWidth: SPEED_WIDTH },
+  section: { flex: 1, gap: spacing.sm },
+});
