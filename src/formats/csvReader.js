@@ -13,6 +13,9 @@ import { getLineSlice } from './text';
 import { readTime } from './times';
 import { TransferError } from './transferError';
 
+// A spreadsheet's error value, such as #DIV/0!, is not a comment.
+const COMMENT_PATTERN = /^\s*#(?![A-Z/0]+[!?]$)/;
+
 /** Parses the complete rows of the slice at `offset`; `length` is their extent. */
 function parseSlice(text, offset, lineNumber, { delimiter, newline }) {
   const slice = getLineSlice(text, offset, newline);
@@ -103,7 +106,7 @@ export function* readCsv(text) {
   }
 
   function readRow(cells) {
-    if (cells[0].trimStart().startsWith('#')) {
+    if (COMMENT_PATTERN.test(cells[0])) {
       return;
     }
     const headerRowKind = getHeaderRowKind(cells, header, columns);

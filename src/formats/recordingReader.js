@@ -1,3 +1,4 @@
+import { isBackup } from './backupFile';
 import { readCsv } from './csvReader';
 import { readGpx } from './gpxReader';
 import { assertFileSize, MAX_HEADER_LENGTH } from './limits';
@@ -15,6 +16,9 @@ function detectFormat(text) {
   }
   if (header.includes('\0')) {
     throw new TransferError('notText');
+  }
+  if (isBackup(header)) {
+    throw new TransferError('isBackup');
   }
   if (header.startsWith('<') && /<(\w+:)?gpx[\s>]/i.test(header)) {
     return 'gpx';

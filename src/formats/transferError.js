@@ -22,3 +22,12 @@ export function createValueError(code, text, lineNumber) {
     value: text.slice(0, MAX_QUOTED_VALUE_LENGTH).replace(/\s+/g, ' ').trim(),
   });
 }
+
+/** Awaits `promise`, and reports its rejection as the error `code`. */
+export async function mapRejection(promise, code) {
+  try {
+    return await promise;
+  } catch (cause) {
+    throw Object.assign(new TransferError(code), { cause });
+  }
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { AppText, Button, Card } from '../ui';
+import { OutcomeCard } from './OutcomeCard';
+
+/** The progress or the failure of the current transfer, if it is of `kind`. */
+export function JobStatus({ kind }) {
+  const { t } = useTranslation();
+  const { transfer } = useRuntime();
+  const job = useStore(
+    transfer.store,
+    useShallow(state => state),
+  );
+  const { status, percent, error } = job;
+
+  if (job.kind !== kind || status === 'done') {
+    return null;
+  }
+  if (status === 'failed') {
+    return (
+      <OutcomeCard
+        variant="warning"
+        title={t(`transfer.jobs.${kind}.failed`)}
+        message={t(`transfer.errors.${error.code}`, error.values)}
+      />
+    );
+  }
+  const title = t(`transfer.jobs.${kind}.running`);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText variant="figureSmall">
+          {t('transfer.percent', { percent })}
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={styles.bar}
+      >
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+      <Button
+        title={t('common.cancel')}
+        variant="secondary"
+        disabled={status === 'saving'}
+        onPress={transfer.cancelJob}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  bar: {
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.control,
+  },
+  fill: { height: spacing.sm, backgroundColor: colors.lightBlue },
+});

@@ -1,0 +1,36 @@
+import { PixelRatio, Platform } from 'react-native';
+import { encode as encodeBase64 } from 'js-base64';
+import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+
+async function openShareSheet(fileName, mimeType, base64) {
+  const { success } = await Share.open({
+    // Only the plural options keep the file name as given on both platforms.
+    urls: [`data:${mimeType};base64,${base64}`],
+    filenames: [fileName],
+    type: mimeType,
+    // Android's default directory is outside the library's file provider paths.
+    useInternalStorage: true,
+    failOnCancel: false,
+  });
+  return success;
+}
+
+async function shareText({ fileName, mimeType, text }) {
+  return openShareSheet(fileName, mimeType, encodeBase64(text));
+}
+
+async function shareView({ fileName, view, widthPx, heightPx }) {
+  // The capture size is in points on iOS and in pixels on Android.
+  const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+  const base64 = await captureRef(view, {
+    format: 'png',
+    result: 'base64',
+    width: widthPx / pixelsPerUnit,
+    height: heightPx / pixelsPerUnit,
+  });
+  return openShareSheet(fileName, 'image/png', base64);
+}
+
+/** Both calls resolve to false if the user dismisses the share sheet. */
+export const share = { shareText, shareView };
