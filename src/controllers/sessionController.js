@@ -30,6 +30,7 @@ export function createSessionController(runtime) {
   // Includes deleted sessions and those of a newer format.
   const knownIds = new Set();
   let recording = null;
+  let lastAddition = Promise.resolve();
 
   function applyDefaultName(record) {
     return record.name
@@ -146,11 +147,7 @@ export function createSessionController(runtime) {
     }
   }
 
-  /**
-   * Adds the ended session in `archive`. Resolves to false if its id exists.
-   * Rejects, and stores nothing, if `archive` is invalid or a write fails.
-   */
-  async function addSession(archive) {
+  async function storeArchive(archive) {
     const { id, record, ...fixValues } = v.parse(sessionArchiveSchema, archive);
     const entry = { id, record: applyDefaultName(record) };
     const isAdded =
@@ -161,6 +158,16 @@ export function createSessionController(runtime) {
       list.setRecords([entry]);
     }
     return isAdded;
+  }
+
+  /**
+   * Adds the ended session in `archive`. Resolves to false if its id exists.
+   * Rejects, and stores nothing, if `archive` is invalid or a write fails.
+   */
+  function addSession(archive) {
+    const addition = lastAddition.then(() => storeArchive(archive));
+    lastAddition = addition.catch(() => {});
+    return addition;
   }
 
   async function readArchive(sessionId) {
@@ -174,6 +181,7 @@ export function createSessionController(runtime) {
 
   async function reset() {
     stopRecording();
+    await lastAddition;
     list.removeAllRecords();
     // The caller removes every key next, and reports a failure to do so.
     await repository.deleteAllSessions().catch(() => {});

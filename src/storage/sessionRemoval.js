@@ -15,15 +15,23 @@ async function removeKeys(keyValueStore, keys) {
   }
 }
 
+async function writeTombstone(keyValueStore, recordKey) {
+  const tombstoneText = encodeVersioned(TOMBSTONE);
+  try {
+    await keyValueStore.setItem(recordKey, tombstoneText);
+  } catch {
+    // A full store refuses writes, and deleting is how the user frees space.
+    // Without its record, an interrupted session is rebuilt from whole laps.
+    if ((await keyValueStore.getItem(recordKey)) !== tombstoneText) {
+      await keyValueStore.removeItem(recordKey);
+    }
+  }
+}
+
 /** Removes every key of `sessionId`. A relaunch completes an interrupted call. */
 export async function removeSession(keyValueStore, sessionId) {
   const recordKey = getRecordKey(sessionId);
-  try {
-    await keyValueStore.setItem(recordKey, encodeVersioned(TOMBSTONE));
-  } catch {
-    // A full store refuses writes, and deleting is how the user frees space.
-    await keyValueStore.removeItem(recordKey);
-  }
+  await writeTombstone(keyValueStore, recordKey);
   const keys = await keyValueStore.getAllKeys();
   await removeKeys(keyValueStore, filterFixKeys(keys, sessionId));
   await keyValueStore.removeItem(recordKey);

@@ -1,3 +1,4 @@
+import { writeArchive } from './sessionAddition';
 import {
   filterFixKeys,
   getChunkKey,
@@ -12,12 +13,7 @@ import {
   readValues,
 } from './sessionReader';
 import { readSessionRecords } from './sessionRecovery';
-import {
-  removeAllSessions,
-  removeSession,
-  resumeBulkRemoval,
-} from './sessionRemoval';
-import { TOMBSTONE } from './sessionSchemas';
+import { removeAllSessions, removeSession } from './sessionRemoval';
 import { encodeVersioned } from './versionedValue';
 import { createWriteQueue } from './writeQueue';
 
@@ -70,31 +66,13 @@ export function createSessionRepository({ keyValueStore, onWriteStatus }) {
     return queue.enqueueTask(() => removeSession(keyValueStore, sessionId));
   }
 
-  async function isIdAvailable(sessionId) {
-    await resumeBulkRemoval(keyValueStore);
-    if (!(await getQueue(sessionId).flush())) {
-      throw new Error(`The deletion of session ${sessionId} is incomplete.`);
+  /** Unlike the queued writes, a failed addition is not retried. */
+  async function addArchive(archive) {
+    const queue = getQueue(archive.id);
+    if (!(await queue.flush())) {
+      throw new Error(`The deletion of session ${archive.id} is incomplete.`);
     }
-    return (await keyValueStore.getItem(getRecordKey(sessionId))) === null;
-  }
-
-  /**
-   * Stores all of an archive or, if it rejects, none of it. Resolves to false
-   * if the id is taken.
-   */
-  async function addArchive({ id, record, laps, chunks }) {
-    if (!(await isIdAvailable(id))) {
-      return false;
-    }
-    const writer = getWriter(id);
-    writer.saveRecord(TOMBSTONE);
-    laps.forEach(writer.saveLap);
-    chunks.forEach(writer.saveChunk);
-    if (!(await writer.saveRecord(record))) {
-      await deleteSession(id);
-      throw new Error(`The store refused a write of session ${id}.`);
-    }
-    return true;
+    return queue.runExclusively(() => writeArchive(keyValueStore, archive));
   }
 
   /** Resolves to `{ laps, chunks }`, including the values not yet written. */
