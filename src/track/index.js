@@ -1,3 +1,4 @@
+import { getBearingDeg } from '../utils/math';
 import circuit from './generated/circuit.json';
 import cornerTable from './generated/corners.json';
 import lines from './generated/lines.json';
@@ -53,7 +54,7 @@ export function getPointAt(distM) {
   return {
     x: xM[index] + eastM * fraction,
     y: yM[index] + northM * fraction,
-    headingDeg: ((Math.atan2(eastM, northM) * 180) / Math.PI + 360) % 360,
+    headingDeg: getBearingDeg(eastM, northM),
   };
 }
 

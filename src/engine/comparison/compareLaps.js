@@ -14,14 +14,23 @@ import {
 
 const LARGEST_LOSS_COUNT = 3;
 // A smaller difference is within the error of a phone's GPS.
-const MIN_LOSS_MS = 200;
+export const MIN_SIGNIFICANT_DELTA_MS = 250;
 
-/** Returns how far `profile` is behind `reference` at progressM, in whole ms. */
-function getDeltaAt(profile, reference, progressM) {
-  return Math.round(
-    sampleProfile(profile, progressM).elapsedMs -
-      sampleProfile(reference, progressM).elapsedMs,
-  );
+/**
+ * Compares two laps at progressM. deltaMs is how far `profile` is behind; it is
+ * only interpolated where isMeasured is false, in a gap of either recording.
+ */
+export function compareAt(profile, reference, progressM) {
+  const sample = sampleProfile(profile, progressM);
+  const referenceSample = sampleProfile(reference, progressM);
+  return {
+    progressM,
+    distM: wrapDistance(LAYOUTS[profile.layout].startDistM + progressM),
+    deltaMs: Math.round(sample.elapsedMs - referenceSample.elapsedMs),
+    speedKmh: sample.speedKmh,
+    referenceSpeedKmh: referenceSample.speedKmh,
+    isMeasured: sample.speedKmh !== null && referenceSample.speedKmh !== null,
+  };
 }
 
 /** Cuts a layout at the section borders; distances are from its start line. */
@@ -44,33 +53,38 @@ function listSectionSpans(layout) {
 }
 
 /**
- * Returns `{ section, deltaMs }` for each track section in driving order. A
- * positive delta is a loss, and the deltas sum to the difference in lap time.
+ * Returns `{ section, deltaMs, isMeasured }` for each track section in driving
+ * order. A positive delta is a loss; the deltas sum to the lap time difference.
  */
 export function compareSections(profile, reference) {
   // A full lap starts and ends in the same section.
-  const deltaMsBySection = new Map();
+  const resultBySection = new Map();
   for (const { section, fromM, toM } of listSectionSpans(profile.layout)) {
-    const deltaMs =
-      getDeltaAt(profile, reference, toM) -
-      getDeltaAt(profile, reference, fromM);
-    deltaMsBySection.set(
+    const from = compareAt(profile, reference, fromM);
+    const to = compareAt(profile, reference, toM);
+    const { deltaMs = 0, isMeasured = true } =
+      resultBySection.get(section) ?? {};
+    resultBySection.set(section, {
       section,
-      (deltaMsBySection.get(section) ?? 0) + deltaMs,
-    );
+      deltaMs: deltaMs + to.deltaMs - from.deltaMs,
+      isMeasured: isMeasured && from.isMeasured && to.isMeasured,
+    });
   }
-  return Array.from(deltaMsBySection, ([section, deltaMs]) => ({
-    section,
-    deltaMs,
-  }));
+  return [...resultBySection.values()];
 }
 
-/** Like compareSections, for two `{ lap, fixes }` and with section names. */
+/** Returns `{ section, deltaMs }` by section name for two `{ lap, fixes }`. */
 export function listSectionDeltas(recording, referenceRecording) {
-  return compareSections(
-    createLapProfile(recording.lap, recording.fixes),
-    createLapProfile(referenceRecording.lap, referenceRecording.fixes),
-  ).map(({ section, deltaMs }) => ({ section: section.name, deltaMs }));
+  const [profile, reference] = [recording, referenceRecording].map(
+    ({ lap, fixes }) => createLapProfile(lap, fixes),
+  );
+  if (!profile || !reference) {
+    return [];
+  }
+  return compareSections(profile, reference).map(({ section, deltaMs }) => ({
+    section: section.name,
+    deltaMs,
+  }));
 }
 
 function getSectionSpeeds(profile, { startM, endM }) {
@@ -87,7 +101,10 @@ function getSectionSpeeds(profile, { startM, endM }) {
 /** Returns the three largest losses, with both laps' speeds in each section. */
 export function findLargestLosses(profile, reference) {
   return compareSections(profile, reference)
-    .filter(({ deltaMs }) => deltaMs >= MIN_LOSS_MS)
+    .filter(
+      ({ deltaMs, isMeasured }) =>
+        isMeasured && deltaMs >= MIN_SIGNIFICANT_DELTA_MS,
+    )
     .sort((first, second) => second.deltaMs - first.deltaMs)
     .slice(0, LARGEST_LOSS_COUNT)
     .map(loss => ({
@@ -99,16 +116,7 @@ export function findLargestLosses(profile, reference) {
 
 /** Samples both laps at `intervalCount + 1` evenly spaced distances. */
 export function compareByDistance(profile, reference, intervalCount) {
-  return Array.from({ length: intervalCount + 1 }, (_, index) => {
-    const progressM = profile.lengthM * (index / intervalCount);
-    const sample = sampleProfile(profile, progressM);
-    const referenceSample = sampleProfile(reference, progressM);
-    return {
-      progressM,
-      distM: wrapDistance(LAYOUTS[profile.layout].startDistM + progressM),
-      deltaMs: sample.elapsedMs - referenceSample.elapsedMs,
-      speedKmh: sample.speedKmh,
-      referenceSpeedKmh: referenceSample.speedKmh,
-    };
-  });
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    compareAt(profile, reference, profile.lengthM * (index / intervalCount)),
+  );
 }

@@ -1,8 +1,10 @@
 export {
+  compareAt,
   compareByDistance,
   compareSections,
   findLargestLosses,
   listSectionDeltas,
+  MIN_SIGNIFICANT_DELTA_MS,
 } from './compareLaps';
 export {
   createLapProfile,

@@ -1,2 +1,7 @@
-// SEAT(circuit): route name -> screen component
-export const compareRoutes = {};
+import { CompareScreen } from '../../screens/CompareScreen';
+import { LapPickerScreen } from '../../screens/LapPickerScreen';
+
+export const compareRoutes = {
+  Compare: CompareScreen,
+  LapPicker: LapPickerScreen,
+};
