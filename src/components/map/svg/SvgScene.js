@@ -6,7 +6,7 @@ import { splitTrace } from './chunks';
 import { createLayers } from './layers';
 import { MapGestures } from './MapGestures';
 import { ArrowOverlay, LabelOverlay, MarkerOverlay } from './overlays';
-import { getCoverage, isCovered } from './snapshot';
+import { isCovered } from './snapshot';
 import { TileLayer } from './TileLayer';
 import { useSvgRenderer } from './useSvgRenderer';
 
@@ -18,15 +18,15 @@ function useLayers({ trace, showRacingLine }, rasterZoom) {
   );
 }
 
-function useLabels({ corners, places, selectedPlaceId }, coverage, zoom) {
+function useLabels({ corners, places, selectedPlaceId }, snapshot) {
   const labels = useMemo(
     () => createLabels({ corners, places, selectedPlaceId }),
     [corners, places, selectedPlaceId],
   );
   return useMemo(() => {
-    const nearbyLabels = labels.filter(label => isCovered(label, coverage));
-    return selectLabels(nearbyLabels, zoom);
-  }, [labels, coverage, zoom]);
+    const nearbyLabels = labels.filter(label => isCovered(snapshot, label));
+    return selectLabels(nearbyLabels, snapshot.camera.zoom);
+  }, [labels, snapshot]);
 }
 
 export function SvgScene(props) {
@@ -41,15 +41,15 @@ export function SvgScene(props) {
     snapshotCamera,
     rasterZoom,
     handleCameraIdle,
-  } = useSvgRenderer(initialCamera);
+  } = useSvgRenderer(initialCamera, viewport);
   useCameraControl(renderer, props);
 
-  const coverage = useMemo(
-    () => getCoverage(snapshotCamera, viewport),
+  const snapshot = useMemo(
+    () => ({ camera: snapshotCamera, viewport }),
     [snapshotCamera, viewport],
   );
   const layers = useLayers(props, rasterZoom);
-  const labels = useLabels(props, coverage, snapshotCamera.zoom);
+  const labels = useLabels(props, snapshot);
 
   const content = (
     <>
@@ -59,7 +59,7 @@ export function SvgScene(props) {
         sharedCamera={sharedCamera}
         layers={layers}
         rasterZoom={rasterZoom}
-        coverage={coverage}
+        snapshot={snapshot}
       />
       {labels.map(({ label, hasCaption }) => (
         <LabelOverlay

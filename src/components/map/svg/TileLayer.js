@@ -49,7 +49,7 @@ export const TileLayer = memo(function TileLayerView({
   sharedCamera,
   layers,
   rasterZoom,
-  coverage,
+  snapshot,
 }) {
   const cameraStyle = useAnimatedStyle(() => {
     const camera = sharedCamera.get();
@@ -70,7 +70,7 @@ export const TileLayer = memo(function TileLayerView({
       testID="map-tiles"
       style={[styles.origin, cameraStyle]}
     >
-      {listTiles(layers, rasterZoom, coverage).map(({ key, column, row }) => (
+      {listTiles(layers, rasterZoom, snapshot).map(({ key, column, row }) => (
         <Tile
           key={key}
           layers={layers}

@@ -1,9 +1,11 @@
+import { getCoverageRadiusM, isCovered } from './snapshot';
+
 // Tiles are laid out in raster space: screen points at the raster zoom, with x
 // east and y south of the local origin.
 
-export const TILE_SIZE_PT = 256;
+const TILE_SIZE_PT = 200;
 // Neighbours overlap, which hides the seams of rotated or scaled tiles.
-export const TILE_OVERLAP_PT = 2;
+const TILE_OVERLAP_PT = 2;
 const MIN_POINT_SPACING_PT = 1.5;
 
 function getChunkBox(chunk, scale, widthPt) {
@@ -58,23 +60,22 @@ function getTileBox({ column, row }) {
   };
 }
 
-function getDistanceToBox(x, y, { left, right, top, bottom }) {
-  return Math.hypot(
-    Math.max(left - x, 0, x - right),
-    Math.max(top - y, 0, y - bottom),
-  );
+function isTileCovered(snapshot, { column, row }, scale) {
+  const sizeM = TILE_SIZE_PT / scale;
+  const center = { x: (column + 0.5) * sizeM, y: -(row + 0.5) * sizeM };
+  return isCovered(snapshot, center, sizeM * Math.SQRT1_2);
 }
 
 function toTileIndex(positionPt) {
   return Math.floor(positionPt / TILE_SIZE_PT);
 }
 
-/** Lists the tiles in the circle `coverage` (metres) that a line reaches. */
-export function listTiles(layers, zoom, coverage) {
+/** Lists the tiles that `snapshot` covers and a line reaches. */
+export function listTiles(layers, zoom, snapshot) {
   const scale = 2 ** zoom;
-  const x = coverage.x * scale;
-  const y = -coverage.y * scale;
-  const radiusPt = coverage.radiusM * scale;
+  const x = snapshot.camera.x * scale;
+  const y = -snapshot.camera.y * scale;
+  const radiusPt = getCoverageRadiusM(snapshot) * scale;
   const coverageBox = {
     left: x - radiusPt,
     right: x + radiusPt,
@@ -101,7 +102,7 @@ export function listTiles(layers, zoom, coverage) {
   }
   // The order is fixed because Android redraws a view that is moved in its list.
   return Array.from(tiles.values())
-    .filter(tile => getDistanceToBox(x, y, getTileBox(tile)) <= radiusPt)
+    .filter(tile => isTileCovered(snapshot, tile, scale))
     .sort((a, b) => a.row - b.row || a.column - b.column);
 }
 

@@ -18,7 +18,7 @@ const GLIDE_TIMING = {
 };
 
 /** Holds the camera and the arrow in shared values, for `useCameraControl`. */
-export function useSvgRenderer(initialCamera) {
+export function useSvgRenderer(initialCamera, viewport) {
   const sharedCamera = useSharedValue(initialCamera);
   const sharedArrow = useSharedValue({ x: 0, y: 0, headingDeg: 0 });
   const reportedCamera = useSharedValue(initialCamera);
@@ -39,7 +39,7 @@ export function useSvgRenderer(initialCamera) {
   useAnimatedReaction(
     () => sharedCamera.get(),
     camera => {
-      if (isSnapshotStale(reportedCamera.get(), camera)) {
+      if (isSnapshotStale(reportedCamera.get(), camera, viewport)) {
         reportedCamera.set(camera);
         scheduleOnRN(handleCameraMove, camera);
       }
