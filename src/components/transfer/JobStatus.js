@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { ProgressBar } from '../ProgressBar';
 import { AppText, Button, Card } from '../ui';
 import { OutcomeCard } from './OutcomeCard';
 
@@ -11,10 +11,7 @@ import { OutcomeCard } from './OutcomeCard';
 export function JobStatus({ kind }) {
   const { t } = useTranslation();
   const { transfer } = useRuntime();
-  const job = useStore(
-    transfer.store,
-    useShallow(state => state),
-  );
+  const job = useStore(transfer.store);
   const { status, percent, error } = job;
 
   if (job.kind !== kind || status === 'done') {
@@ -40,17 +37,7 @@ export function JobStatus({ kind }) {
           {t('transfer.percent', { percent })}
         </AppText>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.bar}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={title} value={percent} maxValue={100} />
       <Button
         title={t('common.cancel')}
         variant="secondary"
@@ -65,10 +52,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  bar: {
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.control,
-  },
-  fill: { height: spacing.sm, backgroundColor: colors.lightBlue },
 });

@@ -20,6 +20,7 @@ export function ImportResult({ sessionId, isDuplicate, hasDate }) {
   if (!session) {
     return null;
   }
+  const bestLap = findSessionBestLap(session);
   return (
     <OutcomeCard
       variant={isDuplicate ? 'info' : 'success'}
@@ -36,8 +37,8 @@ export function ImportResult({ sessionId, isDuplicate, hasDate }) {
       </View>
       <View style={styles.figures}>
         <Figure
-          label={t('sessions.bestLap')}
-          value={formatLapTime(findSessionBestLap(session)?.timeMs)}
+          label={t(`sessions.bestLap.${bestLap?.layout ?? 'full'}`)}
+          value={formatLapTime(bestLap?.timeMs)}
         />
         <Figure
           label={t('sessions.top')}

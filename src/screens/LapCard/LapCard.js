@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { createSpeedTrace } from '../../components/map/speedTrace';
 import { SvgTrackMap } from '../../components/map/SvgTrackMap';
+import { selectLapFixes } from '../../components/sessions/traceFixes';
+import { useSpeedTrace } from '../../components/sessions/useSpeedTrace';
 import { AppText } from '../../components/ui';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,15 +30,8 @@ export function LapCard({ ref, session, lap, fixes }) {
   const { t } = useTranslation();
   const { formatDate, formatSpeed, speedUnit } = useFormat();
   const { startedAtMs, timeMs } = lap;
-  const { trace } = useMemo(
-    () =>
-      createSpeedTrace(
-        fixes.filter(
-          fix => fix.t >= startedAtMs && fix.t <= startedAtMs + timeMs,
-        ),
-      ),
-    [fixes, startedAtMs, timeMs],
-  );
+  const lapFixes = useMemo(() => selectLapFixes(lap, fixes), [lap, fixes]);
+  const { trace } = useSpeedTrace(lapFixes);
 
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
