@@ -2,33 +2,42 @@ import { getSpeedKmh } from './fix';
 
 const MAX_ACCURACY_M = 15;
 const SPIKE_KMH = 40;
+const NO_PEAK = { speedKmh: 0, distM: null };
+
+function selectHigherPeak(peak, speedKmh, distM) {
+  return speedKmh > peak.speedKmh ? { speedKmh, distM } : peak;
+}
+
+/** Returns `peaks` raised by `sample`, unless it is inaccurate or a spike. */
+function raisePeaks(peaks, earlier, { fix, speedKmh, distM }, later) {
+  if (
+    fix.errorRadiusM > MAX_ACCURACY_M ||
+    speedKmh - Math.max(earlier.speedKmh, later.speedKmh) > SPIKE_KMH
+  ) {
+    return peaks;
+  }
+  // Position jitter inflates single derived speeds, but not three in a row.
+  const sustainedSpeedKmh = Math.min(
+    earlier.speedKmh,
+    speedKmh,
+    later.speedKmh,
+  );
+  return {
+    measured: selectHigherPeak(
+      peaks.measured,
+      fix.isSpeedMeasured ? speedKmh : 0,
+      distM,
+    ),
+    derived: selectHigherPeak(peaks.derived, sustainedSpeedKmh, distM),
+  };
+}
 
 /** Tracks the highest credible speed, and where it was reached. */
 export function createTopSpeedTracker() {
-  const noSpeed = { speedKmh: 0, distM: null };
-  let measuredPeak = noSpeed;
-  let derivedPeak = noSpeed;
+  let peaks = { measured: NO_PEAK, derived: NO_PEAK };
   let measuredSurplus = 0;
   let earlier = null;
-  let candidate = null;
-
-  function evaluateCandidate(later) {
-    const { speedKmh, distM, fix } = candidate;
-    if (
-      fix.errorRadiusM > MAX_ACCURACY_M ||
-      speedKmh - Math.max(earlier.speedKmh, later.speedKmh) > SPIKE_KMH
-    ) {
-      return;
-    }
-    if (fix.isSpeedMeasured && speedKmh > measuredPeak.speedKmh) {
-      measuredPeak = { speedKmh, distM };
-    }
-    // The maximum of single derived speeds would be biased by position jitter.
-    const meanSpeedKmh = (earlier.speedKmh + speedKmh + later.speedKmh) / 3;
-    if (meanSpeedKmh > derivedPeak.speedKmh) {
-      derivedPeak = { speedKmh: meanSpeedKmh, distM };
-    }
-  }
+  let latest = null;
 
   function addFix(fix, match) {
     const sample = {
@@ -36,21 +45,21 @@ export function createTopSpeedTracker() {
       speedKmh: getSpeedKmh(fix),
       distM: match?.distM ?? null,
     };
-    if (candidate) {
-      earlier ??= sample;
-      evaluateCandidate(sample);
+    if (latest) {
+      peaks = raisePeaks(peaks, earlier ?? sample, latest, sample);
     }
     measuredSurplus += fix.isSpeedMeasured ? Math.sign(fix.speedMps) : -1;
-    earlier = candidate;
-    candidate = sample;
+    earlier = latest;
+    latest = sample;
   }
 
   /** Derived speeds count only if the receiver mostly reported none. */
   function getPeak() {
-    if (earlier) {
-      evaluateCandidate(earlier);
-    }
-    return measuredSurplus >= 0 ? measuredPeak : derivedPeak;
+    // The latest fix has only one neighbour so far.
+    const { measured, derived } = earlier
+      ? raisePeaks(peaks, earlier, latest, earlier)
+      : peaks;
+    return measuredSurplus >= 0 ? measured : derived;
   }
 
   return { addFix, getPeak };
