@@ -1,19 +1,27 @@
 import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../constants/theme';
+import { useSharedValue } from 'react-native-reanimated';
+import { radii, spacing } from '../../constants/theme';
+import { PanoramaOverview } from './PanoramaOverview';
 
-/** Fills the available height with `webcam`, and pans it from its centre. */
+// The height of the downloaded picture; above it, the picture only blurs.
+const MAX_PICTURE_HEIGHT = 450;
+
+/** Pans `webcam` from its centre, above an overview if there is room for one. */
 export function Panorama({ webcam, label }) {
   const scrollViewRef = useRef(null);
+  const scrollX = useSharedValue(0);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const pictureSize = {
-    width: viewport.height * webcam.aspectRatio,
-    height: viewport.height,
-  };
+  const hasOverview = viewport.height > viewport.width;
+  const reservedHeight = hasOverview
+    ? viewport.width / webcam.aspectRatio + spacing.sm
+    : 0;
+  const height = Math.min(MAX_PICTURE_HEIGHT, viewport.height - reservedHeight);
+  const width = height * webcam.aspectRatio;
 
-  function centerPicture(pictureWidth) {
+  function centerPicture(contentWidth) {
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, (pictureWidth - viewport.width) / 2),
+      x: Math.max(0, (contentWidth - viewport.width) / 2),
       animated: false,
     });
   }
@@ -23,22 +31,31 @@ export function Panorama({ webcam, label }) {
       onLayout={event => setViewport(event.nativeEvent.layout)}
       style={styles.viewport}
     >
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        persistentScrollbar
-        tabIndex={0}
-        indicatorStyle="white"
-        onContentSizeChange={centerPicture}
-        style={StyleSheet.absoluteFill}
-      >
-        <Image
-          accessible
-          aria-label={label}
-          source={{ uri: webcam.imageDataUri }}
-          style={pictureSize}
+      <View style={styles.picture}>
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          tabIndex={0}
+          indicatorStyle="white"
+          scrollEventThrottle={16}
+          onScroll={event => scrollX.set(event.nativeEvent.contentOffset.x)}
+          onContentSizeChange={centerPicture}
+        >
+          <Image
+            accessible
+            aria-label={label}
+            source={{ uri: webcam.imageDataUri }}
+            style={{ width, height }}
+          />
+        </ScrollView>
+      </View>
+      {hasOverview ? (
+        <PanoramaOverview
+          webcam={webcam}
+          scrollX={scrollX}
+          visibleFraction={viewport.width / width}
         />
-      </ScrollView>
+      ) : null}
     </View>
   );
 }
@@ -46,9 +63,10 @@ export function Panorama({ webcam, label }) {
 const styles = StyleSheet.create({
   viewport: {
     flex: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
     marginHorizontal: spacing.sm,
     overflow: 'hidden',
-    borderRadius: radii.xl,
-    backgroundColor: colors.panel,
   },
+  picture: { overflow: 'hidden', borderRadius: radii.xl },
 });
