@@ -51,10 +51,10 @@ export function createDriveController({
 
   function updateEngine() {
     const nowMs = clock.getMonotonicMs();
-    const lookaheadSec = timer.getLookaheadSec(nowMs);
+    const lookahead = timer.getLookahead(nowMs);
     const { state, events, noteDueAtMs, updateAtMs } = engine.update(
       nowMs,
-      lookaheadSec,
+      lookahead,
     );
     // Speech goes first: storage and screens must not delay it.
     for (const event of events) {
@@ -65,7 +65,7 @@ export function createDriveController({
       }
     }
     const wakeAtMs = voice.wakeBeforeNote(
-      { nowMs, noteDueAtMs, lookaheadSec },
+      { nowMs, noteDueAtMs, lookahead },
       options,
     );
     timer.schedule(Math.min(updateAtMs, wakeAtMs), nowMs);
@@ -79,6 +79,16 @@ export function createDriveController({
     const nowMs = clock.getMonotonicMs();
     timer.recordFix(nowMs);
     engine.addFix(rawFix, nowMs);
+    updateEngine();
+  }
+
+  /** Adds a history that ends now, without firing the notes along it. */
+  function handleFixes(rawFixes) {
+    const nowMs = clock.getMonotonicMs();
+    const lastTimeMs = rawFixes[rawFixes.length - 1].t;
+    rawFixes.forEach(rawFix =>
+      engine.addFix(rawFix, nowMs - (lastTimeMs - rawFix.t)),
+    );
     updateEngine();
   }
 
@@ -126,6 +136,7 @@ export function createDriveController({
   return {
     store,
     handleFix,
+    handleFixes,
     setOptions,
     getOptions: () => options,
     startTiming: () => setTiming(true),

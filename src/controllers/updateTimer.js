@@ -1,3 +1,5 @@
+import { MAX_PREDICTION_MS } from '../engine/locator';
+import { NO_LOOKAHEAD } from '../engine/noteScheduler';
 import { clamp } from '../utils/math';
 import { MS_PER_SECOND } from '../utils/units';
 
@@ -8,6 +10,8 @@ const PROBE_DELAY_MS = 500;
 const MAX_FIX_INTERVAL_MS = 1000;
 // Without timers, a note is at most this late, and otherwise early.
 const ACCEPTED_DELAY_MS = 280;
+// For this long after a dropout, another one is expected.
+const DROPOUT_MEMORY_MS = 120000;
 
 /**
  * The drive controller's single timer. A locked Android phone can stall
@@ -19,6 +23,7 @@ export function createUpdateTimer(clock, onTimeout) {
   let probeId = null;
   let probeDueAtMs = Infinity;
   let lastFixAtMs = -Infinity;
+  let lastDropout = { atMs: -Infinity, durationMs: 0 };
   let fixIntervalMs = MAX_FIX_INTERVAL_MS;
 
   function schedule(dueAtMs, nowMs) {
@@ -34,12 +39,15 @@ export function createUpdateTimer(clock, onTimeout) {
   }
 
   function recordFix(nowMs) {
+    const durationMs = nowMs - lastFixAtMs;
+    if (
+      durationMs > 1.5 * MAX_FIX_INTERVAL_MS &&
+      durationMs < MAX_PREDICTION_MS
+    ) {
+      lastDropout = { atMs: nowMs, durationMs };
+    }
     // The decay keeps one repeated fix from shortening the interval.
-    fixIntervalMs = clamp(
-      nowMs - lastFixAtMs,
-      0.9 * fixIntervalMs,
-      MAX_FIX_INTERVAL_MS,
-    );
+    fixIntervalMs = clamp(durationMs, 0.9 * fixIntervalMs, MAX_FIX_INTERVAL_MS);
     lastFixAtMs = nowMs;
     if (probeDueAtMs === Infinity) {
       probeDueAtMs = nowMs + PROBE_DELAY_MS;
@@ -47,12 +55,19 @@ export function createUpdateTimer(clock, onTimeout) {
     }
   }
 
-  function getLookaheadSec(nowMs) {
-    const isStalled = nowMs - probeDueAtMs > STALL_THRESHOLD_MS;
-    return isStalled
-      ? Math.max(0, lastFixAtMs + fixIntervalMs - ACCEPTED_DELAY_MS - nowMs) /
-          MS_PER_SECOND
-      : 0;
+  function getLookahead(nowMs) {
+    if (nowMs - probeDueAtMs <= STALL_THRESHOLD_MS) {
+      return NO_LOOKAHEAD;
+    }
+    const getSecondsUntil = delayMs =>
+      Math.max(0, lastFixAtMs + delayMs - nowMs) / MS_PER_SECOND;
+    const expectsDropout = nowMs - lastDropout.atMs < DROPOUT_MEMORY_MS;
+    return {
+      leadSec: getSecondsUntil(fixIntervalMs - ACCEPTED_DELAY_MS),
+      deadlineSec: getSecondsUntil(
+        expectsDropout ? lastDropout.durationMs : fixIntervalMs,
+      ),
+    };
   }
 
   function cancel() {
@@ -60,5 +75,5 @@ export function createUpdateTimer(clock, onTimeout) {
     clock.clearTimeout(probeId);
   }
 
-  return { schedule, recordFix, getLookaheadSec, cancel };
+  return { schedule, recordFix, getLookahead, cancel };
 }

@@ -42,7 +42,7 @@ export function createVoiceChannel(speech, onFinish) {
    * start of a sound. Returns the time at which to call this again.
    */
   function wakeBeforeNote(
-    { nowMs, noteDueAtMs, lookaheadSec },
+    { nowMs, noteDueAtMs, lookahead },
     { leadInMs, voiceOn },
   ) {
     if (
@@ -53,7 +53,7 @@ export function createVoiceChannel(speech, onFinish) {
     ) {
       return Infinity;
     }
-    const wakeAtMs = noteDueAtMs - leadInMs - lookaheadSec * MS_PER_SECOND;
+    const wakeAtMs = noteDueAtMs - leadInMs - lookahead.leadSec * MS_PER_SECOND;
     if (nowMs < wakeAtMs) {
       return wakeAtMs;
     }

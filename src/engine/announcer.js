@@ -29,12 +29,12 @@ export function createAnnouncer(noteScheduler, emitEvent) {
     }
   }
 
-  function speakPendingNote({ nowMs, motion, lookaheadSec }) {
+  function speakPendingNote({ nowMs, motion, lookahead }) {
     if (!pendingNote || (nowMs < speechTimeoutAtMs && !isSpeakingAside)) {
       return;
     }
     const { cornerIndices, dueAtMs } = pendingNote;
-    const note = noteScheduler.wordNote(cornerIndices, motion, lookaheadSec);
+    const note = noteScheduler.wordNote(cornerIndices, motion, lookahead);
     pendingNote = null;
     if (note) {
       startSpeech(note.text, nowMs, { ...note, dueAtMs, spokenAtMs: nowMs });
@@ -43,11 +43,10 @@ export function createAnnouncer(noteScheduler, emitEvent) {
 
   /** Fires and speaks what is due; returns the seconds until the next note. */
   function updateNotes(context) {
-    const { nowMs, motion, lookaheadSec, isVoiceOn } = context;
+    const { nowMs, motion, lookahead, isVoiceOn } = context;
     speakPendingNote(context);
     while (!pendingNote) {
-      const untilNoteSec =
-        noteScheduler.getSecondsUntilNote(motion) - lookaheadSec;
+      const untilNoteSec = noteScheduler.getSecondsUntilNote(motion, lookahead);
       if (untilNoteSec > DUE_TOLERANCE_SEC) {
         return untilNoteSec;
       }
@@ -74,7 +73,7 @@ export function createAnnouncer(noteScheduler, emitEvent) {
   }
 
   /**
-   * `context` is `{ nowMs, motion, lookaheadSec, isVoiceOn }`, with `motion`
+   * `context` is `{ nowMs, motion, lookahead, isVoiceOn }`, with `motion`
    * null while no corner may be called. Returns when the next note is due and
    * when to update again.
    */

@@ -45,6 +45,8 @@ export function createCrossingDetector() {
   }));
   let previousFix = null;
   let previousMatch = null;
+  // A lower bound of the distance to the nearest gate.
+  let clearanceM = 0;
 
   function findFraction(gate, fix, match) {
     const fraction = findCrossingFraction(gate, previousFix, fix);
@@ -53,26 +55,34 @@ export function createCrossingDetector() {
       : fraction;
   }
 
-  return function detectCrossings(fix, match) {
+  function checkGates(fix, match) {
     const crossings = [];
+    clearanceM = Infinity;
     for (const gate of gates) {
+      const distanceM = getDistanceBetween(gate.centre, fix);
       const fraction =
         gate.isArmed && previousFix?.t < fix.t
           ? findFraction(gate, fix, match)
           : null;
-      if (fraction === null) {
-        gate.isArmed ||=
-          getDistanceBetween(gate.centre, fix) >= REARM_DISTANCE_M;
-      } else {
-        gate.isArmed = false;
+      clearanceM = Math.min(clearanceM, distanceM);
+      gate.isArmed =
+        distanceM >= REARM_DISTANCE_M || (gate.isArmed && fraction === null);
+      if (fraction !== null) {
         crossings.push({
           line: gate.line,
           timeMs: Math.round(interpolate(previousFix.t, fix.t, fraction)),
         });
       }
     }
+    return crossings.sort((first, second) => first.timeMs - second.timeMs);
+  }
+
+  return function detectCrossings(fix, match) {
+    clearanceM -= getDistanceBetween(previousFix ?? fix, fix);
+    const crossings =
+      clearanceM > REARM_DISTANCE_M ? [] : checkGates(fix, match);
     previousFix = fix;
     previousMatch = match;
-    return crossings.sort((first, second) => first.timeMs - second.timeMs);
+    return crossings;
   };
 }

@@ -5,7 +5,7 @@ import { createFixFilter } from './fixFilter';
 import { createLapTimer } from './lapTimer';
 import { createLocator, MAX_PREDICTION_MS } from './locator';
 import { MODE_TIMEOUT_MS } from './modeDetector';
-import { createNoteScheduler } from './noteScheduler';
+import { createNoteScheduler, NO_LOOKAHEAD } from './noteScheduler';
 import { getEntryDistanceM } from './noteTiming';
 import { createPoseSmoother } from './pose';
 import { createTotalsTracker } from './totalsTracker';
@@ -124,10 +124,10 @@ export function createEngine(initialOptions) {
   }
 
   /**
-   * Returns `{ state, events, noteDueAtMs, updateAtMs }`. Notes due within
-   * `lookaheadSec` fire now, for a caller whose timers do not run.
+   * Returns `{ state, events, noteDueAtMs, updateAtMs }`. A caller whose timers
+   * do not run passes a `lookahead`; see NO_LOOKAHEAD.
    */
-  function update(nowMs, lookaheadSec = 0) {
+  function update(nowMs, lookahead = NO_LOOKAHEAD) {
     const signalTimeoutAtMs = updateSignal(nowMs);
     if (modeDetector.getMode() !== reportedMode) {
       reportedMode = modeDetector.getMode();
@@ -142,7 +142,7 @@ export function createEngine(initialOptions) {
     const { noteDueAtMs, updateAtMs } = announcer.update({
       nowMs,
       motion: isForward ? motion : null,
-      lookaheadSec,
+      lookahead,
       isVoiceOn: options.voiceOn && (isForward || isSignalLost),
     });
     const state = getState(motion, travel === 'wrongWay');

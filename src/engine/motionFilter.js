@@ -21,6 +21,8 @@ const INITIAL_SPEED_VARIANCE = 25;
 const INITIAL_ACCELERATION_VARIANCE = 4;
 // Bounds the pull of one outlier, in standard deviations.
 const MAX_INNOVATION_SIGMAS = 4;
+// Converts the uncertainty of the speed into one of position at a corner.
+const SPEED_ERROR_HORIZON_SEC = 4;
 const RESET_ERROR_M = 40;
 const RESET_GAP_MS = 5000;
 
@@ -139,7 +141,9 @@ export function createMotionFilter() {
       speedMps,
       accelerationMps2: state[ACCELERATION],
       paceGain,
-      errorRadiusM: fix.errorRadiusM,
+      errorRadiusM:
+        fix.errorRadiusM +
+        Math.sqrt(covariance[SPEED][SPEED]) * SPEED_ERROR_HORIZON_SEC,
     };
   };
 }

@@ -1,4 +1,5 @@
-import { getForwardDistance, getSignedDistance } from '../track';
+import { getForwardDistance } from '../track';
+import { createCardQueue } from './cardQueue';
 import {
   getDeadlineSec,
   getEntryDistanceM,
@@ -13,39 +14,59 @@ import {
 
 const LINK_DISTANCE_M = 150;
 const MAX_CORNERS_PER_NOTE = 3;
-// How many corners ahead are checked for enough time to say them all.
-const PLANNED_CORNER_COUNT = 7;
+// A run of corners this close together is checked for time to say them all.
+const RUN_DISTANCE_M = 220;
+const MAX_RUN_LENGTH = 7;
+// No run brings a note forward by more than this.
+const PLANNING_HORIZON_SEC = 5;
 // More than the longest lead at top speed plus a note's own length.
 const CALL_MEMORY_DISTANCE_M = 1400;
 
+/**
+ * How far ahead to fire: a note fires now if it reaches its lead within
+ * `leadSec`, or its last chance to be said in time within `deadlineSec`.
+ */
+export const NO_LOOKAHEAD = { leadSec: 0, deadlineSec: 0 };
+
 /** Tracks which corners were called, and decides when the next note fires. */
 export function createNoteScheduler() {
+  const cardQueue = createCardQueue();
   let entries = [];
   let leadSec = 0;
   let lastCalledIndex = null;
   let lastSpokenIndex = null;
   let lastSpokenName = null;
-  let calledCorners = [];
-  let card = null;
 
   function configure(options) {
     const { corners, vocabulary, detail } = options;
     leadSec = options.leadSec;
     entries = corners.map((corner, index) => {
       const previous = corners[(index || corners.length) - 1];
+      const gapM = getForwardDistance(previous.entryDistM, corner.entryDistM);
       return {
         index,
         corner,
+        gapM,
         phrases: createCornerPhrases(corner, vocabulary, detail),
-        followsClosely:
-          getForwardDistance(previous.entryDistM, corner.entryDistM) <
-          LINK_DISTANCE_M,
+        followsClosely: gapM < LINK_DISTANCE_M,
       };
     });
   }
 
   function getEntry(index) {
     return entries[index % entries.length];
+  }
+
+  /** Returns `firstEntry` and the entries that follow within `maxGapM` each. */
+  function listRun(firstEntry, maxGapM, maxLength) {
+    const run = [firstEntry];
+    while (
+      run.length < maxLength &&
+      getEntry(firstEntry.index + run.length).gapM < maxGapM
+    ) {
+      run.push(getEntry(firstEntry.index + run.length));
+    }
+    return run;
   }
 
   function findEntryAhead({ distM }) {
@@ -66,8 +87,7 @@ export function createNoteScheduler() {
     lastCalledIndex = null;
     lastSpokenIndex = null;
     lastSpokenName = null;
-    calledCorners = [];
-    card = null;
+    cardQueue.clear();
   }
 
   function canSayBeforeEntry({ corner, phrases }, motion) {
@@ -107,10 +127,7 @@ export function createNoteScheduler() {
 
   /** Returns how long speech may wait and still fit the corners from `entry` on. */
   function getLatestStartSec(entry, previousIndex, motion) {
-    const plannedEntries = [];
-    for (let offset = 0; offset < PLANNED_CORNER_COUNT; offset++) {
-      plannedEntries.push(getEntry(entry.index + offset));
-    }
+    const plannedEntries = listRun(entry, RUN_DISTANCE_M, MAX_RUN_LENGTH);
     return getSpareSeconds(
       createItems(plannedEntries, previousIndex, motion),
       Infinity,
@@ -118,53 +135,33 @@ export function createNoteScheduler() {
   }
 
   /** A note fires at its lead, or earlier if its words would not fit then. */
-  function getSecondsUntilNote(motion) {
+  function getSecondsUntilNote(motion, lookahead) {
     const entry = findUncalledEntry(motion);
-    return Math.min(
-      getSecondsUntilDue(entry.corner, motion, leadSec),
-      getLatestStartSec(entry, lastCalledIndex, motion),
-    );
-  }
-
-  function updateCard(motion) {
-    const [corner, ...laterCorners] = calledCorners;
-    const breakIndex = laterCorners.findIndex(
-      (later, index) =>
-        getForwardDistance(calledCorners[index].entryDistM, later.entryDistM) >=
-        LINK_DISTANCE_M,
-    );
-    card = corner
-      ? {
-          corner,
-          linkedCorners:
-            breakIndex < 0 ? laterCorners : laterCorners.slice(0, breakIndex),
-          calledAtDistanceM:
-            corner === card?.corner
-              ? card.calledAtDistanceM
-              : getEntryDistanceM(corner, motion),
-        }
-      : null;
+    const untilDueSec =
+      getSecondsUntilDue(entry.corner, motion, leadSec) - lookahead.leadSec;
+    return untilDueSec > PLANNING_HORIZON_SEC
+      ? untilDueSec
+      : Math.min(
+          untilDueSec,
+          getLatestStartSec(entry, lastCalledIndex, motion) -
+            lookahead.deadlineSec,
+        );
   }
 
   /** Marks the next note's corners as called, and returns their indices. */
   function fireNote(motion) {
-    const noteEntries = [findUncalledEntry(motion)];
-    const getFollowing = () =>
-      getEntry(noteEntries[0].index + noteEntries.length);
-    while (
-      noteEntries.length < MAX_CORNERS_PER_NOTE &&
-      getFollowing().followsClosely
-    ) {
-      noteEntries.push(getFollowing());
-    }
+    const noteEntries = listRun(
+      findUncalledEntry(motion),
+      LINK_DISTANCE_M,
+      MAX_CORNERS_PER_NOTE,
+    );
     lastCalledIndex = noteEntries[noteEntries.length - 1].index;
-    calledCorners.push(...noteEntries.map(entry => entry.corner));
-    updateCard(motion);
+    cardQueue.addEntries(noteEntries, motion);
     return noteEntries.map(entry => entry.index);
   }
 
   /** Words a fired note for speaking now; null if it has expired. */
-  function wordNote(cornerIndices, motion, marginSec) {
+  function wordNote(cornerIndices, motion, lookahead) {
     const noteEntries = cornerIndices
       .map(getEntry)
       .filter(entry => canSayBeforeEntry(entry, motion));
@@ -179,32 +176,15 @@ export function createNoteScheduler() {
     const { text, hasName } = composeNote({
       items: createItems(noteEntries, lastSpokenIndex, motion),
       name: namedEntry?.phrases.name,
-      endSec:
-        Math.min(
-          getMinSecondsUntilDue(following.corner, motion, leadSec),
-          getLatestStartSec(following, lastIndex, motion),
-        ) - marginSec,
+      endSec: Math.min(
+        getMinSecondsUntilDue(following.corner, motion, leadSec) -
+          lookahead.leadSec,
+        getLatestStartSec(following, lastIndex, motion),
+      ),
     });
     lastSpokenIndex = lastIndex;
     lastSpokenName = hasName ? namedEntry.corner.name : lastSpokenName;
     return { text, cornerIds: noteEntries.map(entry => entry.corner.id) };
-  }
-
-  /** The card steps on at a corner's entry; its last corner stays to the apex. */
-  function getCard(motion) {
-    while (
-      card &&
-      getSignedDistance(
-        motion.distM,
-        calledCorners.length > 1
-          ? card.corner.entryDistM
-          : card.corner.apexDistM,
-      ) <= 0
-    ) {
-      calledCorners.shift();
-      updateCard(motion);
-    }
-    return card;
   }
 
   return {
@@ -213,7 +193,7 @@ export function createNoteScheduler() {
     getSecondsUntilNote,
     fireNote,
     wordNote,
-    getCard,
+    getCard: cardQueue.getCard,
     getCornerAhead: motion => findEntryAhead(motion).corner,
   };
 }

@@ -2,7 +2,7 @@ import { LAYOUTS } from './layouts';
 import { createTopSpeedTracker } from './topSpeedTracker';
 
 const MIN_COVERED_FRACTION = 0.9;
-const MAX_GAP_MS = 3000;
+export const MAX_GAP_MS = 3000;
 
 /** Collects the splits, top speed and validity of one lap in progress. */
 export function createRunningLap(layout, startedAtMs) {

@@ -1,7 +1,7 @@
 import { getSpeedKmh } from './fix';
 
 const MAX_ACCURACY_M = 15;
-const SPIKE_KMH = 40;
+export const SPIKE_KMH = 40;
 const NO_PEAK = { speedKmh: 0, distM: null };
 
 function selectHigherPeak(peak, speedKmh, distM) {

@@ -11,6 +11,7 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TrackInfoScreen } from '../screens/TrackInfoScreen';
 import { renderScreenLayout } from './screenLayout';
+import { tabBarStyles } from './tabBar';
 
 const TAB_ICONS = {
   Drive: Navigation2,
@@ -27,7 +28,7 @@ function getScreenOptions({ route }) {
     headerShown: false,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.grey,
-    tabBarStyle: styles.tabBar,
+    tabBarStyle: tabBarStyles.visible,
     tabBarLabelStyle: styles.label,
     tabBarAllowFontScaling: false,
     tabBarIcon: ({ color }) => <Icon color={color} size={sizes.icon} />,
@@ -66,6 +67,11 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { backgroundColor: colors.tabBar, borderTopColor: colors.hairline },
-  label: { fontFamily: fonts.regular, fontWeight: 'normal', fontSize: 11 },
+  label: {
+    fontFamily: fonts.regular,
+    fontWeight: 'normal',
+    fontSize: 11,
+    lineHeight: 14,
+    flexShrink: 0,
+  },
 });

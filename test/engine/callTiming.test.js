@@ -94,6 +94,10 @@ describe.each([420, 660])(
       ['without timers', { hasTimers: false }],
       ['with 6 m of drift', { driftM: 6 }],
       ['with 2 s dropouts', { addFaults: addDropouts }],
+      [
+        'with dropouts and no timers',
+        { addFaults: addDropouts, hasTimers: false },
+      ],
       ['with corrupt speeds', { addFaults: addCorruptSpeeds }],
       ['with position outliers', { addFaults: addPositionOutliers }],
       ['with repeated and stale fixes', { addFaults: addStaleFixes }],
