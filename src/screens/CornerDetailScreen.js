@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useCorners } from '../components/learn/useLearnState';
@@ -39,8 +40,10 @@ export function CornerDetailScreen({ route, navigation }) {
         </View>
       }
     >
-      <CornerHero corner={corner} />
-      <NoteCard key={corner.id} corner={corner} />
+      <Fragment key={corner.id}>
+        <CornerHero corner={corner} />
+        <NoteCard corner={corner} />
+      </Fragment>
       <SectionHeading title={t('learn.detail.speedsHeading')} />
       <OwnSpeeds corner={corner} />
     </Screen>

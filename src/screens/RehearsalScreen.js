@@ -4,7 +4,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import HeadphoneOff from 'lucide-react-native/icons/headphone-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { COMPACT_CARD_HEIGHT } from '../components/corners/CalledCorner';
+import {
+  CARD_HEIGHT,
+  COMPACT_CARD_HEIGHT,
+} from '../components/corners/CalledCorner';
 import { CornerCard } from '../components/corners/CornerCard';
 import { useBlockReason } from '../components/learn/useLearnState';
 import { Button, EmptyState, Screen } from '../components/ui';
@@ -15,10 +18,14 @@ import { PlaybackControls } from './Rehearsal/PlaybackControls';
 import { RehearsalMap } from './Rehearsal/RehearsalMap';
 import { RehearsalOptions } from './Rehearsal/RehearsalOptions';
 
+const FULL_CARD_MIN_WINDOW = { width: 390, height: 740 };
+
 function Player({ rehearsal }) {
   const { width, height } = useWindowDimensions();
   const drive = useStore(rehearsal.store, state => state.drive);
-  const card = <CornerCard drive={drive} isCompact />;
+  const isCompact =
+    width < FULL_CARD_MIN_WINDOW.width || height < FULL_CARD_MIN_WINDOW.height;
+  const card = <CornerCard drive={drive} isCompact={isCompact} />;
   if (width > height) {
     return (
       <View style={[styles.player, styles.row]}>
@@ -36,7 +43,10 @@ function Player({ rehearsal }) {
   return (
     <View style={styles.player}>
       <RehearsalOptions rehearsal={rehearsal} />
-      <RehearsalMap drive={drive} overlayHeight={COMPACT_CARD_HEIGHT}>
+      <RehearsalMap
+        drive={drive}
+        overlayHeight={isCompact ? COMPACT_CARD_HEIGHT : CARD_HEIGHT}
+      >
         {card}
       </RehearsalMap>
       <PlaybackControls rehearsal={rehearsal} />

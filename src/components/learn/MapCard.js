@@ -2,17 +2,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { TrackMap } from '../map/TrackMap';
 
-const MAP_HEIGHT_FRACTION = 0.36;
-const MIN_MAP_HEIGHT = 160;
+const PORTRAIT_HEIGHT_FRACTION = 0.36;
+const LANDSCAPE_HEIGHT_FRACTION = 0.56;
 
-/** A map above a panel that holds `children`. */
+/** A map above, or in landscape beside, a panel that holds `children`. */
 export function MapCard({ children, ...mapProps }) {
-  const { height } = useWindowDimensions();
-  const mapHeight = Math.max(MIN_MAP_HEIGHT, height * MAP_HEIGHT_FRACTION);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const mapStyle = isLandscape
+    ? [styles.column, { minHeight: height * LANDSCAPE_HEIGHT_FRACTION }]
+    : { height: height * PORTRAIT_HEIGHT_FRACTION };
   return (
-    <View style={styles.card}>
-      <TrackMap {...mapProps} style={{ height: mapHeight }} />
-      <View style={styles.panel}>{children}</View>
+    <View style={[styles.card, isLandscape && styles.row]}>
+      <TrackMap {...mapProps} style={mapStyle} />
+      <View style={[styles.panel, isLandscape && styles.column]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -23,5 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     backgroundColor: colors.card,
   },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   panel: { gap: spacing.md, padding: spacing.lg },
 });

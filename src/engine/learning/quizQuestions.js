@@ -6,7 +6,7 @@ export const ROUND_LENGTH = 10;
 const QUESTION_KINDS = ['next', 'name', 'direction'];
 // "Lauda-Links" and "Dreifach-Rechts" would answer the question themselves.
 const DIRECTION_IN_NAME = /links|rechts/i;
-const DISTRACTOR_COUNT = 3;
+const OPTION_COUNT = 4;
 // Distractors lie near the answer, so that the region alone does not reveal it.
 const DISTRACTOR_POOL_SIZE = 7;
 
@@ -17,46 +17,53 @@ function shuffleItems(items, getRandom) {
     .map(({ item }) => item);
 }
 
-// Options with equal ids count as the same answer. A 'next' id leaves out the
-// grade, so that no two options differ by the grade alone.
-const OPTION_FACTORIES = {
-  name: ({ name }) => ({ id: name, name }),
-  direction: ({ direction }) => ({ id: direction, direction }),
-  next: ({ name, direction, severity }) => ({
-    id: `${name}:${direction}`,
-    name,
-    direction,
-    severity,
-  }),
-};
-
-function createOptions(kind, corner, corners, getRandom) {
-  const createOption = OPTION_FACTORIES[kind];
-  if (kind === 'direction') {
-    return ['L', 'R'].map(direction => createOption({ direction }));
-  }
-  const candidates = [createOption(corner)];
-  for (let step = 1; candidates.length <= DISTRACTOR_POOL_SIZE; step++) {
+/** Returns one corner from each of the nearest other sections, shuffled. */
+function listDistractors(corner, corners, getRandom) {
+  const cornerByName = new Map([[corner.name, corner]]);
+  for (let step = 1; cornerByName.size <= DISTRACTOR_POOL_SIZE; step++) {
     for (const offset of [step, -step]) {
-      const option = createOption(getNeighbourCorner(corners, corner, offset));
-      if (!candidates.some(({ id }) => id === option.id)) {
-        candidates.push(option);
+      const neighbour = getNeighbourCorner(corners, corner, offset);
+      if (!cornerByName.has(neighbour.name)) {
+        cornerByName.set(neighbour.name, neighbour);
       }
     }
   }
-  const [answer, ...pool] = candidates;
-  const distractors = shuffleItems(pool, getRandom).slice(0, DISTRACTOR_COUNT);
-  return shuffleItems([answer, ...distractors], getRandom);
+  return shuffleItems([...cornerByName.values()].slice(1), getRandom);
+}
+
+function createOption(kind, { name, direction, severity }) {
+  if (kind === 'next') {
+    return { id: `${name}:${direction}`, name, direction, severity };
+  }
+  return kind === 'name' ? { id: name, name } : { id: direction, direction };
+}
+
+function listOptionCorners(kind, corner, corners, getRandom) {
+  const listBothDirections = candidate =>
+    ['L', 'R'].map(direction => ({ ...candidate, direction }));
+  if (kind === 'direction') {
+    return listBothDirections(corner);
+  }
+  const candidates = [corner, ...listDistractors(corner, corners, getRandom)];
+  if (kind === 'name') {
+    return shuffleItems(candidates.slice(0, OPTION_COUNT), getRandom);
+  }
+  // The next corner often lies in the section that the question names, so the
+  // name alone must not identify the answer.
+  return shuffleItems(candidates.slice(0, OPTION_COUNT / 2), getRandom).flatMap(
+    listBothDirections,
+  );
 }
 
 /** Returns a question of `kind` whose answer is a property of `corner`. */
 export function createQuestion(kind, corner, corners, getRandom) {
+  const optionCorners = listOptionCorners(kind, corner, corners, getRandom);
   return {
     kind,
     corner,
     previousCorner: getNeighbourCorner(corners, corner, -1),
-    options: createOptions(kind, corner, corners, getRandom),
-    answerId: OPTION_FACTORIES[kind](corner).id,
+    options: optionCorners.map(candidate => createOption(kind, candidate)),
+    answerId: createOption(kind, corner).id,
     isRetry: false,
   };
 }

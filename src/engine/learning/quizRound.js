@@ -1,5 +1,5 @@
 export function createRound(questions) {
-  return { questions, questionIndex: 0, selectedId: null, missedCornerIds: [] };
+  return { questions, questionIndex: 0, selectedId: null, missCount: 0 };
 }
 
 /** Returns the current question, or undefined once `round` is finished. */
@@ -17,7 +17,7 @@ export function selectOption(round, optionId) {
     ...round,
     selectedId: optionId,
     questions: [...round.questions, { ...question, isRetry: true }],
-    missedCornerIds: [...round.missedCornerIds, question.corner.id],
+    missCount: round.missCount + 1,
   };
 }
 

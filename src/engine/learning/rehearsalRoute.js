@@ -17,8 +17,8 @@ export const SECTOR_INDICES = Array.from(
 // A stop in the recorded lap must not halt the rehearsal.
 const MIN_SPEED_KMH = 20;
 const FIX_ACCURACY_M = 4;
-// More than one second at top speed, for the fix before the start.
-const RUN_UP_M = 30 * track.stepM;
+// Five seconds at top speed, for the fixes before the start.
+const RUN_UP_M = 100 * track.stepM;
 
 /** A pace is `{ layout, getSpeedMps(distM) }`. This one takes `lapTimeSec`. */
 export function createPresetPace(lapTimeSec) {

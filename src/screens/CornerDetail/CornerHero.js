@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { CornerHeadline } from '../../components/learn/CornerHeadline';
@@ -7,22 +7,35 @@ import { AppText, Figure } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { getLapDistance } from '../../engine/learning/cornerGuide';
 import { useFormat } from '../../hooks/useFormat';
-import { corners, getForwardDistance, wrapDistance } from '../../track';
+import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import {
+  corners,
+  getForwardDistance,
+  getPointAt,
+  wrapDistance,
+} from '../../track';
 
-const SURROUNDING_TRACK_M = 60;
+const SURROUNDING_TRACK_M = 45;
 
 export function CornerHero({ corner }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const labelledCorners = useMemo(() => [corner], [corner]);
-  const camera = useMemo(
+  const isActive = useIsScreenActive();
+  // The arrow marks the entry and the driving direction.
+  const getEntryPose = useCallback(
     () => ({
-      fromDistM: wrapDistance(corner.entryDistM - SURROUNDING_TRACK_M),
-      toDistM: wrapDistance(corner.exitDistM + SURROUNDING_TRACK_M),
-      headingUp: true,
+      ...getPointAt(corner.entryDistM),
+      distM: corner.entryDistM,
+      speedMps: 0,
     }),
     [corner],
   );
+  const camera = {
+    fromDistM: wrapDistance(corner.entryDistM - SURROUNDING_TRACK_M),
+    toDistM: wrapDistance(corner.exitDistM + SURROUNDING_TRACK_M),
+    headingUp: true,
+  };
   const lengthM = getForwardDistance(corner.entryDistM, corner.exitDistM);
 
   return (
@@ -30,6 +43,8 @@ export function CornerHero({ corner }) {
       accessibilityLabel={t('learn.detail.map', { name: corner.name })}
       camera={camera}
       corners={labelledCorners}
+      getPose={getEntryPose}
+      isActive={isActive}
       showRacingLine
     >
       <AppText variant="label">

@@ -47,9 +47,9 @@ function SpeedFigures({ lap, corner }) {
     );
   }
   const speedsKmh = {
-    entrySpeed: getSpeedAt(profile, corner.entryDistM),
-    minSpeed: getMinSpeed(profile, corner.entryDistM, corner.exitDistM),
-    exitSpeed: getSpeedAt(profile, corner.exitDistM),
+    entry: getSpeedAt(profile, corner.entryDistM),
+    slowest: getMinSpeed(profile, corner.entryDistM, corner.exitDistM),
+    exit: getSpeedAt(profile, corner.exitDistM),
   };
   return (
     <View style={styles.figures}>

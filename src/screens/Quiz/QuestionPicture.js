@@ -8,10 +8,11 @@ import {
   createCornerShape,
 } from './stretchShape';
 
-// These lengths are in hundredths of the drawing's size.
-const EDGE_WIDTH = 9;
+// The longer side of a drawing, in the units of the lengths below.
+const DRAWING_UNIT_COUNT = 125;
+const EDGE_WIDTH = 9.4;
 const ASPHALT_WIDTH = 7.4;
-const INSET_LINE_WIDTH = 2.5;
+const INSET_LINE_WIDTH = 3;
 const MARKER_RADIUS = 9;
 const MARKER_STROKE_WIDTH = 1.7;
 const ARROW_PATH = 'M0 -5.5L4.2 4.5L0 2.4L-4.2 4.5Z';
@@ -45,7 +46,7 @@ function Marker({ point, scale, rotationDeg = 0, color, children }) {
 }
 
 function ShapeDrawing({ shape, highlightColor, hasQuestionMark }) {
-  const scale = shape.size / 100;
+  const scale = shape.size / DRAWING_UNIT_COUNT;
   return (
     <Svg
       width="100%"
@@ -93,7 +94,7 @@ function ShapeDrawing({ shape, highlightColor, hasQuestionMark }) {
 
 function CircuitInset({ corner }) {
   const { viewBox, size, trackPath, start } = createCircuitShape(corner);
-  const scale = size / 100;
+  const scale = size / DRAWING_UNIT_COUNT;
   return (
     <Svg width={INSET_SIZE} height={INSET_SIZE} viewBox={viewBox}>
       <Stroke

@@ -55,8 +55,8 @@ export function QuizOverview({ finishedRound, onStart }) {
     [corners, quizProgress],
   );
   const counts = countByMastery(corners, quizProgress);
-  const missedCorners = corners.filter(({ id }) =>
-    finishedRound?.missedCornerIds.includes(id),
+  const missedCorners = corners.filter(
+    ({ id }) => getMastery(quizProgress[id]) === 'missed',
   );
 
   return (
@@ -76,7 +76,7 @@ export function QuizOverview({ finishedRound, onStart }) {
             <Figure
               label={t('learn.quiz.score')}
               value={t('learn.quiz.count', {
-                part: ROUND_LENGTH - missedCorners.length,
+                part: ROUND_LENGTH - finishedRound.missCount,
                 total: ROUND_LENGTH,
               })}
               style={styles.cell}
@@ -97,7 +97,7 @@ export function QuizOverview({ finishedRound, onStart }) {
               key={mastery}
               color={MASTERY_COLORS[mastery]}
               label={t(`learn.quiz.mastery.${mastery}`, { total })}
-              style={styles.cell}
+              style={[styles.cell, styles.legendItem]}
             />
           ))}
         </View>
@@ -122,5 +122,10 @@ export function QuizOverview({ finishedRound, onStart }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '45%' },
+  cell: { flexGrow: 1, flexBasis: '45%' },
+  legendItem: {
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    backgroundColor: colors.transparent,
+  },
 });

@@ -11,8 +11,9 @@ import {
   formatCallTitle,
   formatCallWithCaution,
 } from '../../components/learn/callText';
+import { ProgressBar } from '../../components/ProgressBar';
 import { AppText, Button, Screen } from '../../components/ui';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { getLapDistance } from '../../engine/learning/cornerGuide';
 import { getCurrentQuestion } from '../../engine/learning/quizRound';
 import { useFormat } from '../../hooks/useFormat';
@@ -73,30 +74,6 @@ function Prompt({ question, result }) {
   );
 }
 
-function RoundProgress({ round }) {
-  const { t } = useTranslation();
-  const total = round.questions.length;
-  const answeredCount = round.questionIndex + (round.selectedId ? 1 : 0);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('learn.quiz.progress')}
-      aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={answeredCount}
-      style={styles.progressTrack}
-    >
-      <View
-        style={[
-          styles.progressFill,
-          { width: `${(100 * answeredCount) / total}%` },
-        ]}
-      />
-    </View>
-  );
-}
-
 export function QuizQuestion({ round, onSelect, onContinue }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
@@ -118,7 +95,14 @@ export function QuizQuestion({ round, onSelect, onContinue }) {
     <Screen
       title={t(question.isRetry ? 'learn.quiz.secondTry' : 'learn.quiz.title')}
       hasBackButton
-      actions={<RoundProgress round={round} />}
+      actions={
+        <ProgressBar
+          label={t('learn.quiz.progress')}
+          value={round.questionIndex + (isAnswered ? 1 : 0)}
+          maxValue={round.questions.length}
+          style={styles.progress}
+        />
+      }
     >
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <View style={[styles.body, isLandscape && styles.column]}>
@@ -152,12 +136,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   prompt: { marginHorizontal: spacing.sm },
   answers: { justifyContent: 'flex-end', gap: spacing.sm },
-  progressTrack: {
-    width: '35%',
-    height: spacing.sm,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-    backgroundColor: colors.control,
-  },
-  progressFill: { flex: 1, backgroundColor: colors.lightBlue },
+  progress: { width: '35%' },
 });

@@ -6,7 +6,7 @@ import { getForwardDistance, getPointAt, track } from '../../track';
 const SURROUNDING_TRACK_M = 130;
 const APPROACH_M = 350;
 // The centreline starts to bend a little before a corner's entry.
-const CONCEALED_APPROACH_M = 20;
+const CONCEALED_APPROACH_M = 10;
 const MARGIN_FRACTION = 0.12;
 const MAX_POINT_COUNT = 300;
 

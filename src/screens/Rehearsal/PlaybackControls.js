@@ -22,13 +22,17 @@ const MAIN_ACTION_BY_STATUS = {
   finished: { icon: RotateCcw, titleKey: 'learn.rehearsal.replay' },
 };
 
+function formatPlaybackTime(timeMs) {
+  return formatLapTime(Math.round(timeMs / MS_PER_SECOND) * MS_PER_SECOND, 0);
+}
+
 function SeekBar({ rehearsal }) {
   const { t } = useTranslation();
   const positionMs = useStore(rehearsal.store, state => state.positionMs);
   const durationMs = useStore(rehearsal.store, state => state.durationMs);
   // During a drag, playback must not move the thumb.
   const [drag, setDrag] = useState(null);
-  const positionText = formatLapTime(drag?.positionMs ?? positionMs, 0);
+  const positionText = formatPlaybackTime(drag?.positionMs ?? positionMs);
 
   function finishDrag(targetMs) {
     setDrag(null);
@@ -62,7 +66,7 @@ function SeekBar({ rehearsal }) {
         />
       </View>
       <AppText variant="label" style={styles.time}>
-        {formatLapTime(durationMs, 0)}
+        {formatPlaybackTime(durationMs)}
       </AppText>
     </View>
   );
