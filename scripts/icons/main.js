@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { renderPositionArrows } from './positionArrow';
 import { renderIcon } from './renderIcon';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -80,3 +81,6 @@ writeFile(
   'src/assets/icon/icon.png',
   renderIcon('rounded', ABOUT_ICON_SIZE_PX),
 );
+for (const { filePath, png } of renderPositionArrows()) {
+  writeFile(filePath, png);
+}
