@@ -41,7 +41,7 @@ const lapSummarySchema = v.object({
   layout: v.picklist(['full', 'btg']),
   startedAtMs: epochSchema,
   timeMs: countSchema,
-  sectorMs: v.array(v.number()),
+  sectorMs: v.array(countSchema),
   invalidReason: v.nullable(v.picklist(['leftCircuit', 'signalGap'])),
   topSpeedKmh: quantitySchema,
   topSpeedDistM: v.nullable(quantitySchema),

@@ -72,15 +72,21 @@ function Row({ session, onDelete }) {
 export const SessionRow = memo(Row);
 
 const styles = StyleSheet.create({
-  container: { marginBottom: spacing.sm, borderRadius: radii.lg },
-  row: { padding: spacing.lg, backgroundColor: colors.card },
+  container: { marginBottom: spacing.sm },
+  row: {
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.card,
+  },
   pressed: { backgroundColor: colors.control },
   deleteButton: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: DELETE_ACTION_WIDTH,
+    margin: spacing.xs,
     paddingHorizontal: spacing.sm,
+    borderRadius: radii.md,
     backgroundColor: colors.red,
   },
 });

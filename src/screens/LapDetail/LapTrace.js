@@ -17,12 +17,18 @@ const MAP_HEIGHT = { portrait: 240, landscape: 200 };
 // Reserved while loading, so that the sectors below do not jump.
 const MIN_HEIGHT = { portrait: 478, landscape: 216 };
 
-function listMarkers(lap, cursorM) {
-  if (cursorM === null) {
-    return [];
+function createMarker(id, distM, label) {
+  return { id, label, color: colors.text, ...toLatLon(getPointAt(distM)) };
+}
+
+/** Marks the cursor or, until the chart is touched, the top speed. */
+function listMarkers(lap, cursorM, t) {
+  if (cursorM !== null) {
+    return [createMarker('cursor', LAYOUTS[lap.layout].startDistM + cursorM)];
   }
-  const point = getPointAt(LAYOUTS[lap.layout].startDistM + cursorM);
-  return [{ id: 'cursor', color: colors.text, ...toLatLon(point) }];
+  return lap.topSpeedDistM === null
+    ? []
+    : [createMarker('topSpeed', lap.topSpeedDistM, t('sessions.topSpeed'))];
 }
 
 /** The speed-coloured map and the chart that moves its marker. */
@@ -58,7 +64,7 @@ export function LapTrace({ lap }) {
       <View style={isLandscape && styles.mapColumn}>
         <TrackMap
           trace={trace}
-          markers={listMarkers(lap, cursorM)}
+          markers={listMarkers(lap, cursorM, t)}
           accessibilityLabel={t('sessions.trace.map')}
           style={isLandscape ? styles.landscapeMap : styles.portraitMap}
         />
