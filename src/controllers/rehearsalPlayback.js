@@ -1,6 +1,8 @@
 import { createDriveController } from './driveController';
 
 const FIX_INTERVAL_MS = 1000;
+// Beside a public road, the engine needs some seconds to enter circuit mode.
+const HISTORY_OFFSETS_MS = [-4000, -3000, -2000, -1000, 0];
 
 /**
  * Feeds `route` from `fromMs` on to a drive controller of its own, on which
@@ -52,9 +54,9 @@ export function startPlayback({
     drive.dispose();
   }
 
-  // The engine accepts a first fix only when a second one confirms it.
-  drive.handleFix(route.getFixAt(fromMs - FIX_INTERVAL_MS));
-  drive.handleFix(route.getFixAt(fromMs));
+  drive.handleFixes(
+    HISTORY_OFFSETS_MS.map(offsetMs => route.getFixAt(fromMs + offsetMs)),
+  );
   scheduleFix();
 
   return { drive, getPositionMs, stop };
