@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Route from 'lucide-react-native/icons/route';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +7,7 @@ import { IconButton } from '../../components/ui';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
+import { RacingLineIcon, RacingLineOffIcon } from './RacingLineIcon';
 import { SessionButton } from './SessionButton';
 
 function MuteButton() {
@@ -36,7 +35,7 @@ export function DriveControls({ mapControls }) {
       <SessionButton style={styles.sessionButton} />
       <MuteButton />
       <IconButton
-        icon={showRacingLine ? Route : RouteOff}
+        icon={showRacingLine ? RacingLineIcon : RacingLineOffIcon}
         label={t(
           showRacingLine
             ? 'drive.controls.hideRacingLine'

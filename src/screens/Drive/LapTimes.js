@@ -23,6 +23,7 @@ function RunningTime({ color }) {
   );
   return (
     <InstrumentText
+      adjustsFontSizeToFit
       testID="running-lap-time"
       variant="figure"
       color={color}

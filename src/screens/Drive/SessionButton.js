@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button } from '../../components/ui';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { selectIsMoving } from '../../controllers/driveSelectors';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
+import { useSessions } from '../../hooks/useSessions';
 
 const HOLD_DURATION_MS = 800;
 const HINT_DURATION_MS = 4000;
@@ -61,10 +61,7 @@ export function SessionButton({ style }) {
   const { t } = useTranslation();
   const { services, sessions } = useRuntime();
   const isGranted = useLocationStatus() === 'granted';
-  const hasActiveSession = useStore(
-    sessions.store,
-    state => state.activeSession !== null,
-  );
+  const hasActiveSession = useSessions(state => state.activeSession !== null);
 
   function startSession() {
     services.haptics.playTick();

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/trackInfo/StatusChip';
-import { IconButton } from '../../components/ui';
-import { colors, sizes, spacing } from '../../constants/theme';
+import { Button } from '../../components/ui';
+import { sizes, spacing } from '../../constants/theme';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { PositionChips } from './PositionChips';
 
@@ -19,11 +18,10 @@ export function StatusRow() {
         <StatusChip />
         {isGranted ? <PositionChips /> : null}
       </View>
-      <IconButton
-        icon={LifeBuoy}
-        label={t('drive.controls.help')}
-        color={colors.lightRed}
-        size={sizes.driveControl}
+      <Button
+        title={t('drive.controls.help')}
+        variant="danger"
+        style={styles.helpButton}
         onPress={() => navigation.navigate('Help')}
       />
     </View>
@@ -45,4 +43,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  helpButton: { minWidth: sizes.driveControl, paddingHorizontal: spacing.sm },
 });

@@ -1,15 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Card } from '../../components/ui';
 import { InstrumentText } from '../../components/ui/InstrumentText';
 import { radii, spacing } from '../../constants/theme';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import {
   selectHasPosition,
   selectIsOnCircuit,
 } from '../../controllers/driveSelectors';
 import { useFormat } from '../../hooks/useFormat';
+import { useSessions } from '../../hooks/useSessions';
 import { useSetting } from '../../hooks/useSetting';
 import { getSectionAt } from '../../track';
 import { LapTimes } from './LapTimes';
@@ -54,11 +53,10 @@ function SectionName() {
 /** The speed and, on the circuit, the lap times or else the section's name. */
 export function TopStrip({ isCompact }) {
   const { t } = useTranslation();
-  const { sessions } = useRuntime();
   const { speedUnit } = useFormat();
   const hasPosition = useDriveState(selectHasPosition);
   const isOnCircuit = useDriveState(selectIsOnCircuit);
-  const laps = useStore(sessions.store, state => state.activeSession?.laps);
+  const laps = useSessions(state => state.activeSession?.laps);
   const hasLapTimes = useSetting('lapTimes') === 'shown' && laps !== undefined;
 
   if (!hasPosition) {

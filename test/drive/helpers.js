@@ -1,0 +1,31 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createScriptedLocation } from '../../dev/standIns/scriptedLocation';
+import { renderApp } from '../support/renderApp';
+
+export function renderWithLocation(locationOptions, appOptions) {
+  return renderApp({
+    services: { location: createScriptedLocation(locationOptions) },
+    ...appOptions,
+  });
+}
+
+/** Changes the permission while the app is in the background. */
+export function changeSystemPermission({ background, location }, status) {
+  return act(async () => {
+    background.setForeground(false);
+    location.setStatus(status);
+    background.setForeground(true);
+  });
+}
+
+export function fireAsyncEvent(element, eventName, ...eventData) {
+  return act(async () => fireEvent(element, eventName, ...eventData));
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function getMap() {
+  return screen.getByTestId('circuit-map');
+}
