@@ -18,8 +18,11 @@ export function changeSystemPermission({ background, location }, status) {
   });
 }
 
+/** Does not await the handler, which may be waiting for the virtual clock. */
 export function fireAsyncEvent(element, eventName, ...eventData) {
-  return act(async () => fireEvent(element, eventName, ...eventData));
+  return act(async () => {
+    fireEvent(element, eventName, ...eventData);
+  });
 }
 
 export function getButton(name) {

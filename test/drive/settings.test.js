@@ -17,6 +17,10 @@ function selectOption(name) {
   return fireAsyncEvent(screen.getByRole('radio', { name }), 'press');
 }
 
+function startSoundCheck() {
+  return fireAsyncEvent(getButton('Sound check'), 'press');
+}
+
 describe('controls', () => {
   test.each([
     ['Voice', 'voiceOn', false],
@@ -86,7 +90,7 @@ describe('sound check', () => {
       volumeBoost: true,
     });
 
-    await pressButton('Sound check');
+    await startSoundCheck();
 
     expect(services.speech.spokenTexts).toEqual(['left 2']);
     expect(services.speech.lastOptions).toEqual({
@@ -99,7 +103,7 @@ describe('sound check', () => {
     const { services, advanceClock } = await renderSettings({ leadInMs: 800 });
     const wakeOutput = jest.spyOn(services.speech, 'wakeOutput');
 
-    await pressButton('Sound check');
+    await startSoundCheck();
     await advanceClock(799);
     expect(wakeOutput).toHaveBeenCalledTimes(1);
     expect(services.speech.spokenTexts).toHaveLength(0);
@@ -114,7 +118,7 @@ describe('sound check', () => {
       .spyOn(services.speech, 'speak')
       .mockRejectedValue(new Error('no_engine'));
 
-    await pressButton('Sound check');
+    await startSoundCheck();
 
     expect(screen.getByText(/The voice did not play/)).toBeOnTheScreen();
   });
@@ -139,7 +143,7 @@ describe('sound check', () => {
     const fixes = createStraightFixes();
     const { services, playFixes } = await renderSettings({ leadInMs: 1500 });
     await playFixes(fixes.slice(0, 1));
-    await pressButton('Sound check');
+    await startSoundCheck();
     expect(screen.getByText('Playing…')).toBeOnTheScreen();
 
     await playFixes(fixes.slice(1));
