@@ -17,10 +17,8 @@ export function DeleteAllDataRow() {
   return (
     <>
       <ListRow
-        aria-label={t('settings.deleteAll.title')}
         title={t('settings.deleteAll.title')}
         titleColor={colors.lightRed}
-        description={t('settings.deleteAll.description')}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
