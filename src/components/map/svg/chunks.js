@@ -1,14 +1,24 @@
 import { toLocalPoint } from '../../../track';
+import { interpolate } from '../../../utils/math';
 
-const MAX_CHUNK_SIZE_M = 50;
+const MAX_CHUNK_SIZE_M = 30;
 
 /** Converts [{x, y}] to a line, which has the centreline's {xM, yM} form. */
 export function createLine(points) {
   return { xM: points.map(({ x }) => x), yM: points.map(({ y }) => y) };
 }
 
-export function projectLine(positions) {
-  return createLine(positions.map(toLocalPoint));
+/** Adds points along long segments, whose boxes would span many empty tiles. */
+export function subdividePoints(points) {
+  return points.flatMap((point, index) => {
+    const next = points[index + 1] ?? point;
+    const lengthM = Math.hypot(next.x - point.x, next.y - point.y);
+    const count = Math.max(1, Math.round(lengthM / MAX_CHUNK_SIZE_M));
+    return Array.from({ length: count }, (_, step) => ({
+      x: interpolate(point.x, next.x, step / count),
+      y: interpolate(point.y, next.y, step / count),
+    }));
+  });
 }
 
 function startChunk(line, index, color) {
@@ -68,7 +78,7 @@ export function splitLoop(line) {
 
 export function splitTrace(trace) {
   return splitLine(
-    projectLine(trace),
+    createLine(trace.map(toLocalPoint)),
     trace.map(({ color }) => color),
   );
 }

@@ -1,12 +1,12 @@
-import { track } from '../../../track';
+import { toLocalPoint, track } from '../../../track';
 import { getLineStyles, getStartLinePoints } from '../lineStyles';
-import { createLine, projectLine, splitLine, splitLoop } from './chunks';
+import { createLine, splitLine, splitLoop, subdividePoints } from './chunks';
 
 let bundledChunks = null;
 
 function getBundledChunks() {
   bundledChunks ??= {
-    roads: track.roads.flatMap(road => splitLine(projectLine(road.points))),
+    roads: track.roads.flatMap(road => splitLine(createLine(subdividePoints(road.points.map(toLocalPoint))))),
     centreline: splitLoop(track),
     racingLine: splitLoop(track.racingLine),
   };

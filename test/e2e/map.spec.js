@@ -1,0 +1,126 @@
+import { simulateDrive, simulateRemoteDrive } from '../../dev/simulator';
+import { expect, findSeriousViolations, test } from './support/fixtures';
+import { openPreview, playFixes, pressButton } from './support/preview';
+
+const CENTER = { x: 195, y: 330 };
+
+async function openDriveOnCircuit(page) {
+  await openPreview(page, { query: { speed: 0 } });
+  const { fixes } = simulateDrive({ seed: 1, startDistM: 5000, distanceM: 600 });
+  await playFixes(page, fixes);
+}
+
+/** Returns the translation and clockwise angle of an element's transform. */
+function readTransform(page, testId) {
+  return page.getByTestId(testId).evaluate(element => {
+    const { a, b, e, f } = new DOMMatrix(getComputedStyle(element).transform);
+    return { x: e, y: f, angleDeg: (Math.atan2(b, a) * 180) / Math.PI };
+  });
+}
+
+/** Returns the arrow's transform once the camera has stopped moving. */
+async function readSettledArrow(page) {
+  let previousX = null;
+  await expect
+    .poll(
+      async () => {
+        const { x } = await readTransform(page, 'map-tiles');
+        const isSettled = x === previousX;
+        previousX = x;
+        return isSettled;
+      },
+      { intervals: [500] },
+    )
+    .toBe(true);
+  return readTransform(page, 'position-arrow');
+}
+
+async function dragMap(page, offsetX) {
+  await page.mouse.move(CENTER.x, CENTER.y);
+  await page.mouse.down();
+  await page.mouse.move(CENTER.x + offsetX, CENTER.y, { steps: 10 });
+  await page.mouse.up();
+}
+
+/** Moves two fingers around CENTER, from 40 points out and horizontal. */
+async function moveTwoFingers(page, { toRadius = 40, toAngleDeg = 0 }) {
+  const session = await page.context().newCDPSession(page);
+  const stepCount = 20;
+  for (let step = 0; step <= stepCount; step++) {
+    const radius = 40 + ((toRadius - 40) * step) / stepCount;
+    const angleRad = (toAngleDeg * Math.PI * step) / stepCount / 180;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-radius, radius].map(offset => ({
+        x: CENTER.x + offset * Math.cos(angleRad),
+        y: CENTER.y + offset * Math.sin(angleRad),
+      })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+}
+
+test('heading-up shows the car low on the map, pointing up', async ({ page }) => {
+  await openDriveOnCircuit(page);
+
+  const arrow = await readSettledArrow(page);
+
+  expect(arrow.x).toBeCloseTo(CENTER.x, 0);
+  expect(arrow.y).toBeGreaterThan(CENTER.y + 80);
+  expect(arrow.angleDeg).toBeCloseTo(0, 0);
+});
+
+test('dragging stops following until the map is recentred', async ({ page }) => {
+  await openDriveOnCircuit(page);
+  await readSettledArrow(page);
+
+  await dragMap(page, 100);
+  expect((await readSettledArrow(page)).x).toBeGreaterThan(CENTER.x + 60);
+
+  await pressButton(page, 'Recenter');
+  expect((await readSettledArrow(page)).x).toBeCloseTo(CENTER.x, 0);
+});
+
+test('the circuit is in view from 2 km away', async ({ page }) => {
+  await openPreview(page, { query: { speed: 0 } });
+  await playFixes(page, simulateRemoteDrive().fixes.slice(0, 10));
+  await readSettledArrow(page);
+
+  const boxes = await page
+    .getByTestId('map-outline')
+    .evaluateAll(paths => paths.map(path => path.getBoundingClientRect().toJSON()));
+
+  expect(
+    boxes.some(box => box.right > 0 && box.left < 390 && box.bottom > 160 && box.top < 500),
+  ).toBe(true);
+  expect(await findSeriousViolations(page)).toEqual([]);
+});
+
+test.describe('with two fingers', () => {
+  test.use({ hasTouch: true });
+
+  test('pinching zooms from the outline to the racing line', async ({ page }) => {
+    await openPreview(page);
+    await expect(page.getByTestId('map-outline')).not.toHaveCount(0);
+    await expect(page.getByTestId('map-racingLine')).toHaveCount(0);
+
+    await moveTwoFingers(page, { toRadius: 160 });
+    await moveTwoFingers(page, { toRadius: 120 });
+
+    await expect(page.getByTestId('map-racingLine')).not.toHaveCount(0);
+  });
+
+  test('twisting turns the map clockwise', async ({ page }) => {
+    await openPreview(page);
+    await expect(page.getByTestId('map-outline')).not.toHaveCount(0);
+
+    await moveTwoFingers(page, { toAngleDeg: 90 });
+
+    await expect
+      .poll(async () => (await readTransform(page, 'map-tiles')).angleDeg)
+      .toBeGreaterThan(70);
+  });
+});
