@@ -6,7 +6,11 @@ const CENTER = { x: 195, y: 330 };
 
 async function openDriveOnCircuit(page) {
   await openPreview(page, { query: { speed: 0 } });
-  const { fixes } = simulateDrive({ seed: 1, startDistM: 5000, distanceM: 600 });
+  const { fixes } = simulateDrive({
+    seed: 1,
+    startDistM: 5000,
+    distanceM: 600,
+  });
   await playFixes(page, fixes);
 }
 
@@ -63,7 +67,9 @@ async function moveTwoFingers(page, { toRadius = 40, toAngleDeg = 0 }) {
   });
 }
 
-test('heading-up shows the car low on the map, pointing up', async ({ page }) => {
+test('heading-up shows the car low on the map, pointing up', async ({
+  page,
+}) => {
   await openDriveOnCircuit(page);
 
   const arrow = await readSettledArrow(page);
@@ -73,7 +79,9 @@ test('heading-up shows the car low on the map, pointing up', async ({ page }) =>
   expect(arrow.angleDeg).toBeCloseTo(0, 0);
 });
 
-test('dragging stops following until the map is recentred', async ({ page }) => {
+test('dragging stops following until the map is recentred', async ({
+  page,
+}) => {
   await openDriveOnCircuit(page);
   await readSettledArrow(page);
 
@@ -91,10 +99,15 @@ test('the circuit is in view from 2 km away', async ({ page }) => {
 
   const boxes = await page
     .getByTestId('map-outline')
-    .evaluateAll(paths => paths.map(path => path.getBoundingClientRect().toJSON()));
+    .evaluateAll(paths =>
+      paths.map(path => path.getBoundingClientRect().toJSON()),
+    );
 
   expect(
-    boxes.some(box => box.right > 0 && box.left < 390 && box.bottom > 160 && box.top < 500),
+    boxes.some(
+      box =>
+        box.right > 0 && box.left < 390 && box.bottom > 160 && box.top < 500,
+    ),
   ).toBe(true);
   expect(await findSeriousViolations(page)).toEqual([]);
 });
@@ -102,7 +115,9 @@ test('the circuit is in view from 2 km away', async ({ page }) => {
 test.describe('with two fingers', () => {
   test.use({ hasTouch: true });
 
-  test('pinching zooms from the outline to the racing line', async ({ page }) => {
+  test('pinching zooms from the outline to the racing line', async ({
+    page,
+  }) => {
     await openPreview(page);
     await expect(page.getByTestId('map-outline')).not.toHaveCount(0);
     await expect(page.getByTestId('map-racingLine')).toHaveCount(0);

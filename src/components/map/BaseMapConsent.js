@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import {
+  selectHasPosition,
+  selectIsMoving,
+  selectIsOnCircuit,
+} from '../../controllers/driveSelectors';
 import { AppText, Button } from '../ui';
 
-const MAX_PARKED_SPEED_KMH = 5;
-
 /** True before the first fix, or when standing away from the circuit. */
-function isSafeToAsk({ mode, position, speedKmh }) {
-  const isStanding = speedKmh !== null && speedKmh <= MAX_PARKED_SPEED_KMH;
-  return mode === 'navigation' && (position === null || isStanding);
+function isSafeToAsk(state) {
+  const isStanding = state.speedKmh !== null && !selectIsMoving(state);
+  return !selectIsOnCircuit(state) && (isStanding || !selectHasPosition(state));
 }
 
 /** Asks whether to load Google's map, inside the map's `padding`. */
@@ -52,7 +55,9 @@ const styles = StyleSheet.create({
   area: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    padding: spacing.sm,
+    paddingTop: spacing.sm,
+    // Leaves the data credit uncovered.
+    paddingBottom: spacing.xl,
     pointerEvents: 'box-none',
   },
   card: {

@@ -10,7 +10,7 @@ import { fromScreenPoint, MAX_ZOOM, MIN_ZOOM, toScreenPoint } from './camera';
 const MIN_AREA_SIZE_PT = 80;
 const OVERVIEW_MARGIN_PT = 20;
 // Leaves room for the corner labels beside the track.
-const STRETCH_MARGIN_PT = 32;
+const STRETCH_MARGIN_PT = 36;
 const STRETCH_SAMPLE_COUNT = 40;
 const OUTLINE_SAMPLE_COUNT = 400;
 const DEFAULT_RADIUS_M = 400;

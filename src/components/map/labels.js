@@ -3,12 +3,12 @@ import { getRightVector, RIBBON_ZOOM } from './lineStyles';
 
 // Below this zoom the circuit is too small for any label but its name.
 const MIN_LABEL_ZOOM = -5.5;
+const MIN_CORNER_ZOOM = -3.25;
 // From this zoom, which includes all of follow mode, no corner is left out.
 const ALL_CORNERS_ZOOM = -1;
-const CORNER_OFFSET_PT = 22;
-const PLACE_SPACING_PT = 44;
-const CORNER_SPACING_PT = 44;
-const OVERVIEW_CORNER_SPACING_PT = 76;
+const CORNER_OFFSET_PT = 26;
+const SPACING_PT = 44;
+const OVERVIEW_SPACING_PT = 60;
 const CAPTION_SPACING_PT = 100;
 export const NO_OFFSET = { x: 0, y: 0 };
 
@@ -69,13 +69,10 @@ export function getLabelPoint({ x, y, offsetPt }, zoom) {
 }
 
 function getMinSpacingPt(label, zoom) {
-  if (label.type === 'place') {
-    return PLACE_SPACING_PT;
-  }
-  if (zoom >= ALL_CORNERS_ZOOM) {
+  if (label.type === 'corner' && zoom >= ALL_CORNERS_ZOOM) {
     return 0;
   }
-  return zoom >= RIBBON_ZOOM ? CORNER_SPACING_PT : OVERVIEW_CORNER_SPACING_PT;
+  return zoom >= RIBBON_ZOOM ? SPACING_PT : OVERVIEW_SPACING_PT;
 }
 
 /** Returns [{label, hasCaption}] for the `labels` that have room at `zoom`. */
@@ -96,7 +93,8 @@ export function selectLabels(labels, zoom) {
 
   for (const label of labels) {
     const point = getLabelPoint(label, zoom);
-    if (hasRoom(point, getMinSpacingPt(label, zoom))) {
+    const isInZoomRange = label.type === 'place' || zoom >= MIN_CORNER_ZOOM;
+    if (isInZoomRange && hasRoom(point, getMinSpacingPt(label, zoom))) {
       selection.push({ label, point });
     }
   }

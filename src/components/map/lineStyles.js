@@ -6,6 +6,7 @@ import { RADIANS_PER_DEGREE } from '../../utils/units';
 /** From this zoom the circuit is a ribbon with two edges, below it one line. */
 export const RIBBON_ZOOM = -2;
 
+const MIN_ROAD_ZOOM = -3.75;
 const OUTLINE_WIDTH_PT = 3;
 const START_LINE_OVERHANG_PT = 5;
 
@@ -19,7 +20,10 @@ const WIDTHS = {
   trace: { widthM: 3, minPt: 5, maxPt: 8 },
 };
 
-/** Returns each line's {color, widthPt} at `zoom`, or null if it is hidden. */
+/**
+ * Returns each line's {color, widthPt} at `zoom`, or null if it is hidden.
+ * `outline` is the circuit's full width, with both edges.
+ */
 export function getLineStyles(zoom, { showRacingLine, hasTrace }) {
   const isRibbon = zoom >= RIBBON_ZOOM;
 
@@ -37,8 +41,9 @@ export function getLineStyles(zoom, { showRacingLine, hasTrace }) {
       };
   return {
     road:
-      isRibbon || !hasTrace ? createStyle(mapColors.road, WIDTHS.road) : null,
+      zoom >= MIN_ROAD_ZOOM ? createStyle(mapColors.road, WIDTHS.road) : null,
     outline,
+    edge: isRibbon ? edge : null,
     asphalt: isRibbon ? asphalt : null,
     startLine: createStyle(mapColors.trackEdge, WIDTHS.startLine),
     racingLine:

@@ -25,7 +25,7 @@ const Tile = memo(function TileView({ layers, zoom, column, row }) {
       <Svg width={right - left} height={bottom - top}>
         {drawing.paths.map(({ layer, color, data }) => (
           <Path
-            key={`${layer.id} ${color}`}
+            key={`${layer.id} ${layer.offsetPt} ${color}`}
             testID={`map-${layer.id}`}
             d={data}
             fill="none"

@@ -6,11 +6,30 @@ let bundledChunks = null;
 
 function getBundledChunks() {
   bundledChunks ??= {
-    roads: track.roads.flatMap(road => splitLine(createLine(subdividePoints(road.points.map(toLocalPoint))))),
+    roads: track.roads.flatMap(road =>
+      splitLine(createLine(subdividePoints(road.points.map(toLocalPoint)))),
+    ),
     centreline: splitLoop(track),
     racingLine: splitLoop(track.racingLine),
   };
   return bundledChunks;
+}
+
+function createOutlineStyles({ outline, edge }) {
+  if (!edge) {
+    return [outline];
+  }
+  const offsetPt = (outline.widthPt - edge.widthPt) / 2;
+  return [
+    { ...edge, offsetPt: -offsetPt },
+    { ...edge, offsetPt },
+  ];
+}
+
+function createLayer(id, chunks, lineStyle) {
+  return (
+    lineStyle && { id, chunks, lineCap: 'round', offsetPt: 0, ...lineStyle }
+  );
 }
 
 /** Returns the lines shown at `zoom`, in drawing order. */
@@ -24,13 +43,16 @@ export function createLayers(zoom, { showRacingLine, traceChunks }) {
     createLine(getStartLinePoints(zoom, lineStyles.outline.widthPt)),
   );
   return [
-    { id: 'road', chunks: roads },
-    { id: 'outline', chunks: centreline },
-    { id: 'asphalt', chunks: centreline },
-    { id: 'startLine', chunks: startLine, lineCap: 'butt' },
-    { id: 'racingLine', chunks: racingLine },
-    { id: 'trace', chunks: traceChunks },
-  ]
-    .filter(({ id }) => lineStyles[id] !== null)
-    .map(layer => ({ lineCap: 'round', ...layer, ...lineStyles[layer.id] }));
+    createLayer('road', roads, lineStyles.road),
+    createLayer('asphalt', centreline, lineStyles.asphalt),
+    ...createOutlineStyles(lineStyles).map(lineStyle =>
+      createLayer('outline', centreline, lineStyle),
+    ),
+    createLayer('startLine', startLine, {
+      ...lineStyles.startLine,
+      lineCap: 'butt',
+    }),
+    createLayer('racingLine', racingLine, lineStyles.racingLine),
+    createLayer('trace', traceChunks, lineStyles.trace),
+  ].filter(Boolean);
 }

@@ -1,3 +1,4 @@
+import { createPathData } from './pathData';
 import { getCoverageRadiusM, isCovered } from './snapshot';
 
 // Tiles are laid out in raster space: screen points at the raster zoom, with x
@@ -6,10 +7,14 @@ import { getCoverageRadiusM, isCovered } from './snapshot';
 const TILE_SIZE_PT = 200;
 // Neighbours overlap, which hides the seams of rotated or scaled tiles.
 const TILE_OVERLAP_PT = 2;
-const MIN_POINT_SPACING_PT = 1.5;
 
-function getChunkBox(chunk, scale, widthPt) {
-  const reachPt = widthPt / 2 + TILE_OVERLAP_PT;
+/** Returns how far a layer's stroke extends from its line. */
+function getReachPt({ widthPt, offsetPt }) {
+  return widthPt / 2 + Math.abs(offsetPt);
+}
+
+function getChunkBox(chunk, scale, layer) {
+  const reachPt = getReachPt(layer) + TILE_OVERLAP_PT;
   return {
     left: chunk.minX * scale - reachPt,
     right: chunk.maxX * scale + reachPt,
@@ -19,12 +24,13 @@ function getChunkBox(chunk, scale, widthPt) {
 }
 
 /** Returns the chunks of `layer` whose stroke may reach into `box`. */
-function findChunks({ chunks, widthPt }, scale, box) {
-  const minX = (box.left - widthPt / 2) / scale;
-  const maxX = (box.right + widthPt / 2) / scale;
-  const minY = -(box.bottom + widthPt / 2) / scale;
-  const maxY = -(box.top - widthPt / 2) / scale;
-  return chunks.filter(
+function findChunks(layer, scale, box) {
+  const reachPt = getReachPt(layer);
+  const minX = (box.left - reachPt) / scale;
+  const maxX = (box.right + reachPt) / scale;
+  const minY = -(box.bottom + reachPt) / scale;
+  const maxY = -(box.top - reachPt) / scale;
+  return layer.chunks.filter(
     chunk =>
       chunk.maxX >= minX &&
       chunk.minX <= maxX &&
@@ -96,7 +102,7 @@ export function listTiles(layers, zoom, snapshot) {
 
   for (const layer of layers) {
     for (const chunk of findChunks(layer, scale, coverageBox)) {
-      const chunkBox = getChunkBox(chunk, scale, layer.widthPt);
+      const chunkBox = getChunkBox(chunk, scale, layer);
       addTiles(intersectBoxes(chunkBox, coverageBox));
     }
   }
@@ -104,35 +110,6 @@ export function listTiles(layers, zoom, snapshot) {
   return Array.from(tiles.values())
     .filter(tile => isTileCovered(snapshot, tile, scale))
     .sort((a, b) => a.row - b.row || a.column - b.column);
-}
-
-function createPathData(chunks, scale, { left, top }) {
-  const commands = [];
-  let previousChunk = null;
-  let previousX = 0;
-  let previousY = 0;
-  for (const chunk of chunks) {
-    const { line, firstIndex, lastIndex } = chunk;
-    const isContinued =
-      previousChunk?.line === line && previousChunk.lastIndex === firstIndex;
-    const startIndex = isContinued ? firstIndex + 1 : firstIndex;
-    for (let index = startIndex; index <= lastIndex; index++) {
-      const x = line.xM[index] * scale - left;
-      const y = -line.yM[index] * scale - top;
-      if (
-        index === firstIndex ||
-        index === lastIndex ||
-        Math.hypot(x - previousX, y - previousY) >= MIN_POINT_SPACING_PT
-      ) {
-        const command = index === firstIndex ? 'M' : 'L';
-        commands.push(`${command}${x.toFixed(1)} ${y.toFixed(1)}`);
-        previousX = x;
-        previousY = y;
-      }
-    }
-    previousChunk = chunk;
-  }
-  return commands.join('');
 }
 
 /** Rare colours come last, so that their neighbours' caps do not cover them. */
@@ -159,8 +136,8 @@ export function createTileDrawing(layers, zoom, tile) {
     ...layer,
     chunks: findChunks(layer, scale, tileBox),
   }));
-  const chunkBoxes = tileLayers.flatMap(({ chunks, widthPt }) =>
-    chunks.map(chunk => getChunkBox(chunk, scale, widthPt)),
+  const chunkBoxes = tileLayers.flatMap(layer =>
+    layer.chunks.map(chunk => getChunkBox(chunk, scale, layer)),
   );
   if (chunkBoxes.length === 0) {
     return null;
@@ -170,7 +147,7 @@ export function createTileDrawing(layers, zoom, tile) {
     groupByColor(layer.chunks, layer.color).map(({ color, chunks }) => ({
       layer,
       color,
-      data: createPathData(chunks, scale, box),
+      data: createPathData(chunks, { scale, box, offsetPt: layer.offsetPt }),
     })),
   );
   return { box, paths };
