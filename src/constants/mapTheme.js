@@ -22,6 +22,6 @@ export const mapSizes = {
   placeIcon: 16,
   markerDot: 20,
   markerBorder: 3,
-  captionWidth: 132,
+  captionWidth: 160,
   creditFont: 10,
 };

@@ -67,7 +67,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   answer: { flexGrow: 1, minHeight: sizes.touchTarget },
 });

@@ -41,7 +41,7 @@ function CornerPill({ label, onPress }) {
   );
 }
 
-function PlacePin({ label, hasCaption, onPress }) {
+function PlacePin({ label, hasCaption, captionAlign, onPress }) {
   const { t } = useTranslation();
   const { place, isSelected } = label;
   const Icon = PLACE_ICONS[place.kind];
@@ -49,6 +49,7 @@ function PlacePin({ label, hasCaption, onPress }) {
     <MapSymbol
       testID={`map-${label.key}`}
       caption={hasCaption ? place.name : undefined}
+      captionAlign={captionAlign}
       label={describeLabel(label, t)}
       onPress={onPress && (() => onPress(place))}
     >
@@ -63,6 +64,7 @@ function PlacePin({ label, hasCaption, onPress }) {
 export const MapLabel = memo(function MapLabelView({
   label,
   hasCaption,
+  captionAlign,
   onCornerPress,
   onPlacePress,
 }) {
@@ -75,6 +77,7 @@ export const MapLabel = memo(function MapLabelView({
         <PlacePin
           label={label}
           hasCaption={hasCaption}
+          captionAlign={captionAlign}
           onPress={onPlacePress}
         />
       );
@@ -83,9 +86,13 @@ export const MapLabel = memo(function MapLabelView({
   }
 });
 
-export function MarkerDot({ marker }) {
+export function MarkerDot({ marker, captionAlign }) {
   return (
-    <MapSymbol testID={`map-marker-${marker.id}`} caption={marker.label}>
+    <MapSymbol
+      testID={`map-marker-${marker.id}`}
+      caption={marker.label}
+      captionAlign={captionAlign}
+    >
       <View style={[styles.dot, { backgroundColor: marker.color }]} />
     </MapSymbol>
   );

@@ -6,8 +6,22 @@ import { AppText, Touchable } from '../ui';
 /** A captioned symbol's size. The symbol itself is at the centre. */
 export const SYMBOL_BOX = { width: mapSizes.captionWidth, height: 76 };
 
+const CAPTION_SHIFT = (SYMBOL_BOX.width - mapSizes.placePin) / 2;
+const CAPTION_ALIGNMENTS = {
+  left: { left: CAPTION_SHIFT, alignItems: 'flex-start' },
+  center: { left: 0, alignItems: 'center' },
+  right: { left: -CAPTION_SHIFT, alignItems: 'flex-end' },
+};
+
 /** Centres `children` in a box of fixed size, above an optional caption. */
-export function MapSymbol({ caption, label, onPress, testID, children }) {
+export function MapSymbol({
+  caption,
+  captionAlign = 'center',
+  label,
+  onPress,
+  testID,
+  children,
+}) {
   return (
     // The native map measures a marker's child, so it must not be flattened.
     <View
@@ -29,15 +43,20 @@ export function MapSymbol({ caption, label, onPress, testID, children }) {
         </View>
       )}
       {caption ? (
-        <View aria-hidden={Boolean(onPress)} style={styles.caption}>
-          <AppText
-            variant="label"
-            color={colors.text}
-            allowFontScaling={false}
-            numberOfLines={1}
-          >
-            {caption}
-          </AppText>
+        <View
+          aria-hidden={Boolean(onPress)}
+          style={[styles.captionRow, CAPTION_ALIGNMENTS[captionAlign]]}
+        >
+          <View style={styles.caption}>
+            <AppText
+              variant="label"
+              color={colors.text}
+              allowFontScaling={false}
+              numberOfLines={1}
+            >
+              {caption}
+            </AppText>
+          </View>
         </View>
       ) : null}
     </View>
@@ -56,14 +75,17 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
   },
-  caption: {
+  captionRow: {
     position: 'absolute',
     bottom: 0,
-    maxWidth: SYMBOL_BOX.width,
+    width: SYMBOL_BOX.width,
+    pointerEvents: 'none',
+  },
+  caption: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
-    pointerEvents: 'none',
   },
 });

@@ -5,7 +5,12 @@ import { useCameraControl } from '../useCameraControl';
 import { splitTrace } from './chunks';
 import { createLayers } from './layers';
 import { MapGestures } from './MapGestures';
-import { ArrowOverlay, LabelOverlay, MarkerOverlay } from './overlays';
+import {
+  ArrowOverlay,
+  getCaptionAlign,
+  LabelOverlay,
+  MarkerOverlay,
+} from './overlays';
 import { isCovered } from './snapshot';
 import { TileLayer } from './TileLayer';
 import { useSvgRenderer } from './useSvgRenderer';
@@ -67,6 +72,9 @@ export function SvgScene(props) {
           sharedCamera={sharedCamera}
           label={label}
           hasCaption={hasCaption}
+          captionAlign={
+            hasCaption ? getCaptionAlign(snapshot, label) : undefined
+          }
           onCornerPress={onCornerPress}
           onPlacePress={onPlacePress}
         />
@@ -75,6 +83,7 @@ export function SvgScene(props) {
         <MarkerOverlay
           key={marker.id}
           sharedCamera={sharedCamera}
+          snapshot={snapshot}
           marker={marker}
         />
       ))}

@@ -10,6 +10,15 @@ import { getLabelPoint, NO_OFFSET } from '../labels';
 import { MapLabel, MarkerDot } from '../MapLabel';
 import { SYMBOL_BOX } from '../MapSymbol';
 
+/** Near a side of the map a caption extends inwards, so it is not cut off. */
+export function getCaptionAlign({ camera, viewport }, point) {
+  const { x } = toScreenPoint(camera, point);
+  if (x < SYMBOL_BOX.width / 2) {
+    return 'left';
+  }
+  return x > viewport.width - SYMBOL_BOX.width / 2 ? 'right' : 'center';
+}
+
 /** Keeps `children` upright and centred on a local point. */
 function Overlay({ sharedCamera, x, y, offsetPt = NO_OFFSET, children }) {
   const positionStyle = useAnimatedStyle(() => {
@@ -39,10 +48,14 @@ export const LabelOverlay = memo(function LabelOverlayView({
   );
 });
 
-export function MarkerOverlay({ sharedCamera, marker }) {
+export function MarkerOverlay({ sharedCamera, snapshot, marker }) {
+  const point = toLocalPoint(marker);
   return (
-    <Overlay sharedCamera={sharedCamera} {...toLocalPoint(marker)}>
-      <MarkerDot marker={marker} />
+    <Overlay sharedCamera={sharedCamera} {...point}>
+      <MarkerDot
+        marker={marker}
+        captionAlign={getCaptionAlign(snapshot, point)}
+      />
     </Overlay>
   );
 }
