@@ -73,7 +73,7 @@ export function createTrackInfoController({ services, settings, showToast }) {
   const { clock, feeds, keyValueStore } = services;
   const store = createStore(() => INITIAL_STATE);
   let loaders = createLoaders();
-  let latestRefreshId = 0;
+  let toastCount = 0;
 
   function createLoader({ feedKey, dataSchema, maxAgeMs, fetchData }) {
     return createFeedLoader({
@@ -109,10 +109,11 @@ export function createTrackInfoController({ services, settings, showToast }) {
   }
 
   async function refreshFeeds(feedKeys, options) {
-    const refreshId = ++latestRefreshId;
+    const initialToastCount = toastCount;
     const toastKey = selectToastKey(await refreshSilently(feedKeys, options));
-    // Overlapping refreshes share their requests, so only the last one reports.
-    if (toastKey && refreshId === latestRefreshId) {
+    // Overlapping refreshes share their requests, so only the first reports.
+    if (toastKey && toastCount === initialToastCount) {
+      toastCount += 1;
       showToast(toastKey);
     }
   }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +20,8 @@ import {
 import { NumberedList } from './Help/NumberedList';
 import { PositionCard } from './Help/PositionCard';
 
+// Both buttons fit side by side in landscape, where height is short.
+const MIN_DIAL_BUTTON_WIDTH = 280;
 const STEP_KEYS = ['warn', 'leave', 'call'];
 const RULE_KEYS = ['roadLaw', 'keepRight', 'signals', 'entry', 'timing'];
 
@@ -32,6 +34,7 @@ function DialButton({ titleKey, phoneNumber, variant }) {
       title={t(titleKey, { phoneNumber })}
       variant={variant}
       onPress={() => openUrl(buildDialUrl(phoneNumber))}
+      style={styles.dialButton}
     />
   );
 }
@@ -42,15 +45,17 @@ export function HelpScreen() {
   return (
     <Screen hasBackButton title={t('visitor.help.title')}>
       <PositionCard />
-      <DialButton
-        titleKey="visitor.help.callTrack"
-        phoneNumber={TRACK_EMERGENCY_NUMBER}
-      />
-      <DialButton
-        titleKey="visitor.help.callPublic"
-        phoneNumber={PUBLIC_EMERGENCY_NUMBER}
-        variant="danger"
-      />
+      <View style={styles.dialButtons}>
+        <DialButton
+          titleKey="visitor.help.callTrack"
+          phoneNumber={TRACK_EMERGENCY_NUMBER}
+        />
+        <DialButton
+          titleKey="visitor.help.callPublic"
+          phoneNumber={PUBLIC_EMERGENCY_NUMBER}
+          variant="danger"
+        />
+      </View>
       <AppText variant="caption" style={styles.note}>
         {t('visitor.help.foreignSim')}
       </AppText>
@@ -74,5 +79,7 @@ export function HelpScreen() {
 }
 
 const styles = StyleSheet.create({
+  dialButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  dialButton: { flexGrow: 1, flexBasis: MIN_DIAL_BUTTON_WIDTH },
   note: { paddingHorizontal: spacing.sm },
 });

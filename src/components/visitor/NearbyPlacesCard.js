@@ -24,7 +24,7 @@ function NearestPlace({ category, position }) {
 
   return (
     <Touchable
-      aria-label={texts ? `${title}: ${place.name}, ${texts.label}` : title}
+      aria-label={texts ? `${title}: ${texts.label}, ${place.name}` : title}
       onPress={() => navigation.navigate('Places', { placeId: place.id })}
       style={styles.place}
     >

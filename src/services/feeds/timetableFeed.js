@@ -12,7 +12,6 @@ const responseSchema = v.object({
   nordschleife: v.object({ year_schedule: v.record(v.string(), v.unknown()) }),
 });
 
-const dateSchema = v.pipe(v.string(), v.isoDate());
 const textSchema = v.fallback(v.pipe(v.string(), v.trim()), '');
 const timeOfDaySchema = v.pipe(
   v.nullish(v.string(), ''),
@@ -75,7 +74,7 @@ function truncateMessage(text) {
 /** Returns null for a malformed entry: its state is unknown, not closed. */
 function parseDay(date, entry) {
   const result = v.safeParse(entrySchema, selectEffectiveEntry(entry));
-  if (!result.success || !v.is(dateSchema, date)) {
+  if (!result.success) {
     return null;
   }
   const { opened, status, periods: listedPeriods, message } = result.output;
@@ -102,13 +101,22 @@ export async function fetchTimetable(client, nowMs) {
     TIMETABLE_URL,
     responseSchema,
   );
-  const days = Object.keys(nordschleife.year_schedule)
-    .sort()
-    .map(date => parseDay(date, nordschleife.year_schedule[date]))
-    .filter(day => day !== null);
-  if (days.length === 0) {
-    throw new FeedError('invalid', 'year_schedule has no valid entry.');
+  const schedule = nordschleife.year_schedule;
+  const dates = Object.keys(schedule).filter(key => v.ISO_DATE_REGEX.test(key));
+  if (dates.length === 0) {
+    throw new FeedError('invalid', 'year_schedule has no date.');
   }
   const currentDate = getBerlinDate(nowMs);
-  return days.filter(day => day.date >= currentDate).slice(0, MAX_DAY_COUNT);
+  const upcomingDates = dates
+    .filter(date => date >= currentDate)
+    .sort()
+    .slice(0, MAX_DAY_COUNT);
+  const days = upcomingDates
+    .map(date => parseDay(date, schedule[date]))
+    .filter(day => day !== null);
+  // After the season, a timetable with only past dates is valid.
+  if (upcomingDates.length > 0 && days.length === 0) {
+    throw new FeedError('invalid', 'year_schedule has no valid upcoming day.');
+  }
+  return days;
 }
