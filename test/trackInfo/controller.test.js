@@ -142,6 +142,19 @@ describe('toasts', () => {
     expect(showToast).toHaveBeenCalledTimes(1);
   });
 
+  test('a failure is reported even if a later refresh had nothing to fetch', async () => {
+    const { controller, feeds, clock, showToast } = createController({
+      keyValueStore: await createFilledStore(),
+    });
+    feeds.setMode('slow');
+    const refresh = controller.refreshFeeds(FEED_KEYS);
+    await controller.refreshFeeds(FEED_KEYS, { onlyIfStale: true });
+
+    await Promise.all([refresh, clock.advance(10000)]);
+
+    expect(showToast).toHaveBeenCalledTimes(1);
+  });
+
   test('a failed cache write is reported, and the data is still shown', async () => {
     const { controller, keyValueStore, showToast } = createController();
     keyValueStore.setItem = () => Promise.reject(new Error('Disk full.'));

@@ -215,6 +215,10 @@ test.each([[null], [{}], [[]], [{ [TODAY]: null }], [{ note: OPEN_DAY }]])(
   },
 );
 
+test('accepts a timetable whose season has ended', async () => {
+  expect(await fetchDays({ '2026-05-01': OPEN_DAY })).toEqual([]);
+});
+
 test('keeps a timetable of nearly 2 MB under 300 kB', async () => {
   const message = { en: 'x'.repeat(800), de: 'y'.repeat(800) };
   const entries = Array.from({ length: 1000 }, (_, dayOffset) => [
