@@ -4,6 +4,7 @@ import {
   track,
   wrapDistance,
 } from '../../track';
+import { interpolate } from '../../utils/math';
 import { LAYOUTS } from '../layouts';
 import {
   createLapProfile,
@@ -13,6 +14,7 @@ import {
 } from './lapProfile';
 
 const LARGEST_LOSS_COUNT = 3;
+const SECTION_INTERVAL_COUNT = 40;
 // A smaller difference is within the error of a phone's GPS.
 export const MIN_SIGNIFICANT_DELTA_MS = 250;
 
@@ -88,13 +90,21 @@ export function listSectionDeltas(recording, referenceRecording) {
 }
 
 function getSectionSpeeds(profile, { startM, endM }) {
-  const { startDistM } = LAYOUTS[profile.layout];
-  // Bridge to Gantry joins its first section midway.
-  const isStartInLayout =
-    getForwardDistance(startDistM, startM) < profile.lengthM;
+  const { startLine, finishLine } = LAYOUTS[profile.layout];
+  const isInLayout = distM =>
+    getForwardDistance(startLine.distM, distM) < profile.lengthM;
+  // Bridge to Gantry starts and ends in the middle of a section.
+  const fromM = isInLayout(startM) ? startM : startLine.distM;
+  const toM = isInLayout(endM) ? endM : finishLine.distM;
   return {
-    entryKmh: getSpeedAt(profile, isStartInLayout ? startM : startDistM),
-    minKmh: getMinSpeed(profile, startM, endM),
+    entryKmh: getSpeedAt(profile, fromM),
+    minKmh: getMinSpeed(profile, fromM, toM),
+    traceKmh: Array.from({ length: SECTION_INTERVAL_COUNT + 1 }, (_, index) =>
+      getSpeedAt(
+        profile,
+        interpolate(fromM, toM, index / SECTION_INTERVAL_COUNT),
+      ),
+    ),
   };
 }
 

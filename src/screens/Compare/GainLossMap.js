@@ -15,9 +15,10 @@ export function GainLossMap({ points, sectionResults, losses, cursor }) {
     () => createGainLossTrace(points, sectionResults),
     [points, sectionResults],
   );
-  const markers = losses.map(({ section }, index) => ({
+  // More labels would overlap: large losses are often in adjacent sections.
+  const markers = losses.slice(0, 1).map(({ section }) => ({
     id: section.id,
-    label: String(index + 1),
+    label: section.name,
     color: colors.lightRed,
     ...toLatLon(getPointAt((section.startM + section.endM) / 2)),
   }));

@@ -5,6 +5,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { formatDelta } from '../../utils/format';
 import { LAP_COLORS } from './lapColors';
+import { SpeedSparkline } from './SpeedSparkline';
 
 function SpeedPair({ label, speedKmh, referenceSpeedKmh }) {
   const { t } = useTranslation();
@@ -44,6 +45,10 @@ function LossCard({
           {formatDelta(deltaMs, 1)}
         </AppText>
       </View>
+      <SpeedSparkline
+        speedsKmh={speeds.traceKmh}
+        referenceSpeedsKmh={referenceSpeeds.traceKmh}
+      />
       <View style={styles.row}>
         <SpeedPair
           label={t('compare.losses.entry')}

@@ -10,9 +10,9 @@ export const GAIN_LOSS_COLORS = {
 };
 
 // The map draws one path per colour, so the scale has few steps.
-const SHADE_COUNT = 3;
+const INTENSITIES = [0.55, 0.8, 1];
 const getShade = scaleLinear(
-  [-SHADE_COUNT, 0, SHADE_COUNT],
+  [-1, 0, 1],
   [GAIN_LOSS_COLORS.gain, GAIN_LOSS_COLORS.equal, GAIN_LOSS_COLORS.loss],
 );
 
@@ -27,8 +27,9 @@ export function createGainLossTrace(points, sectionResults) {
   );
   const colorBySection = new Map(
     significantResults.map(({ section, deltaMs }) => {
-      const shade = Math.ceil(SHADE_COUNT * (Math.abs(deltaMs) / largestMs));
-      return [section, getShade(Math.sign(deltaMs) * shade)];
+      const fraction = Math.abs(deltaMs) / largestMs;
+      const index = Math.ceil(fraction * INTENSITIES.length) - 1;
+      return [section, getShade(Math.sign(deltaMs) * INTENSITIES[index])];
     }),
   );
   return points.map(({ distM }) => {
