@@ -16,6 +16,8 @@ import {
 } from '../../track';
 
 const SURROUNDING_TRACK_M = 45;
+// A hairpin's label lies above its apex.
+const MAP_PADDING = { top: spacing.xl };
 
 export function CornerHero({ corner }) {
   const { t } = useTranslation();
@@ -45,6 +47,7 @@ export function CornerHero({ corner }) {
       corners={labelledCorners}
       getPose={getEntryPose}
       isActive={isActive}
+      padding={MAP_PADDING}
       showRacingLine
     >
       <AppText variant="label">

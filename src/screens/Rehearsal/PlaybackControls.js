@@ -53,6 +53,7 @@ function SeekBar({ rehearsal }) {
           aria-valuenow={Math.round(positionMs)}
           aria-valuetext={positionText}
           maximumValue={durationMs}
+          step={MS_PER_SECOND}
           value={drag?.startMs ?? positionMs}
           onSlidingStart={() => setDrag({ startMs: positionMs, positionMs })}
           onValueChange={targetMs =>
