@@ -1,2 +1,9 @@
-// SEAT(native): route name -> screen component
-export const aboutRoutes = {};
+import { AboutScreen } from '../../screens/AboutScreen';
+import { LicenceScreen } from '../../screens/LicenceScreen';
+import { LicencesScreen } from '../../screens/LicencesScreen';
+
+export const aboutRoutes = {
+  About: AboutScreen,
+  Licences: LicencesScreen,
+  Licence: LicenceScreen,
+};
