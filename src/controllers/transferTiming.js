@@ -2,7 +2,7 @@ import { getDeliveryDelays } from '../engine/deliveryDelays';
 import { createDriveController } from './driveController';
 import { createSessionDraft } from './sessionDraft';
 
-const FIXES_PER_SLICE = 200;
+const FIXES_PER_SLICE = 100;
 
 const SILENT_SPEECH = { async speak() {}, stop() {}, wakeOutput() {} };
 

@@ -97,12 +97,23 @@ function readFix(cells, columns, lineNumber) {
 /** Reads a CSV by its column names. Yields its progress, from 0 to 1. */
 export function* readCsv(text) {
   const { name, headings, ...layout } = readCsvHeader(text);
-  const header = { headings };
+  let header = { headings };
   const fixes = [];
   let columns = findColumns(header);
   let { offset, lineNumber } = layout;
   if (!isColumnPresent(columns.time)) {
     throw new TransferError('noTimeColumn');
+  }
+
+  function readHeaderRow(kind, cells) {
+    // Concatenated files repeat the whole header, starting with the headings.
+    if (kind === 'headings') {
+      header = {};
+    }
+    if (!header[kind]) {
+      header[kind] = cells;
+      columns = findColumns(header);
+    }
   }
 
   function readRow(cells) {
@@ -111,8 +122,7 @@ export function* readCsv(text) {
     }
     const headerRowKind = getHeaderRowKind(cells, header, columns);
     if (headerRowKind) {
-      header[headerRowKind] = cells;
-      columns = findColumns(header);
+      readHeaderRow(headerRowKind, cells);
     } else if (isFixRow(cells, columns, lineNumber)) {
       assertCellCount(cells, header.headings.length, lineNumber);
       const fix = readFix(cells, columns, lineNumber);

@@ -23,11 +23,13 @@ export function createValueError(code, text, lineNumber) {
   });
 }
 
-/** Awaits `promise`, and reports its rejection as the error `code`. */
+/** Awaits `promise`, and reports an unexplained rejection as the error `code`. */
 export async function mapRejection(promise, code) {
   try {
     return await promise;
   } catch (cause) {
-    throw Object.assign(new TransferError(code), { cause });
+    throw cause instanceof TransferError
+      ? cause
+      : Object.assign(new TransferError(code), { cause });
   }
 }

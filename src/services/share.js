@@ -2,6 +2,11 @@ import { PixelRatio, Platform } from 'react-native';
 import { encode as encodeBase64 } from 'js-base64';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
+import { BYTES_PER_MB, MAX_FILE_SIZE_MB } from '../formats/limits';
+import { TransferError } from '../formats/transferError';
+
+// On Android the library holds several copies of the data URL in the Java heap.
+const MAX_ANDROID_SHARE_SIZE_MB = 25;
 
 async function openShareSheet(fileName, mimeType, base64) {
   const { success } = await Share.open({
@@ -17,6 +22,11 @@ async function openShareSheet(fileName, mimeType, base64) {
 }
 
 async function shareText({ fileName, mimeType, text }) {
+  const limitMb =
+    Platform.OS === 'android' ? MAX_ANDROID_SHARE_SIZE_MB : MAX_FILE_SIZE_MB;
+  if (text.length > limitMb * BYTES_PER_MB) {
+    throw new TransferError('shareTooLarge', { limitMb });
+  }
   return openShareSheet(fileName, mimeType, encodeBase64(text));
 }
 

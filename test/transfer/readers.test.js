@@ -40,6 +40,10 @@ const VARIANTS = {
     '"1,781,429,400,250"',
   ),
   'CSV with a repeated header': APP_CSV.replace(/(.*\n)(.*\n)/, '$1$2$1'),
+  'CSV with a second row of units': RACECHRONO_CSV.replace(
+    '1781429401.25',
+    'ms,,deg,mph,deg,deg,mph,mph\r\n$&',
+  ),
   'CSV cut off within a row': `${APP_CSV}1781429402250,50.3`,
   'CSV with a row without a position': `${APP_CSV}1781429402250,,,,,\n`,
   'CSV with German dates': RACEBOX_CSV.replaceAll('2026-06-14T', '14.06.2026 '),

@@ -105,6 +105,12 @@ describe.each([
   });
 });
 
+test('shareText refuses more than 25 MB on Android', async () => {
+  const { share } = setUpDevice('android');
+  const file = { ...TEXT_FILE, text: 'x'.repeat(25000001) };
+  await expect(share.shareText(file)).rejects.toThrow('larger than 25 MB');
+});
+
 test('pickFile copies nothing before readText is called', async () => {
   const { files, setNextFile } = setUpDevice('android');
   setNextFile({ name: 'laps.vbo', text: TEXT });

@@ -5,7 +5,7 @@ import { SvgTrackMap } from '../../components/map/SvgTrackMap';
 import { selectLapFixes } from '../../components/sessions/traceFixes';
 import { useSpeedTrace } from '../../components/sessions/useSpeedTrace';
 import { AppText } from '../../components/ui';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { formatLapTime } from '../../utils/format';
 
@@ -39,7 +39,9 @@ export function LapCard({ ref, session, lap, fixes }) {
         <CardText variant="caption">
           {`${t('transfer.lapCard.circuit')} · ${formatDate(startedAtMs)}`}
         </CardText>
-        <CardText variant="heading">{session.name}</CardText>
+        <CardText variant="heading" numberOfLines={2}>
+          {session.name}
+        </CardText>
       </View>
       <SvgTrackMap
         trace={trace}
@@ -75,11 +77,9 @@ export function LapCard({ ref, session, lap, fixes }) {
           variant="figure"
           style={styles.topSpeed}
         />
-        <View style={styles.brand}>
-          <CardText variant="subheading">
-            {t('transfer.lapCard.appName')}
-          </CardText>
-        </View>
+        <CardText variant="heading" color={colors.lightBlue}>
+          {t('transfer.lapCard.appName')}
+        </CardText>
       </View>
     </View>
   );
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
@@ -107,10 +107,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
   },
   topSpeed: { flex: 1 },
-  brand: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.blue,
-  },
 });
