@@ -9,7 +9,6 @@ import { useSessions } from '../hooks/useSessions';
 import { LapAnalysis } from './Compare/LapAnalysis';
 import { LAP_COLORS } from './Compare/lapColors';
 import { LapSelector } from './Compare/LapSelector';
-import { OptimalLap } from './Compare/OptimalLap';
 
 export function CompareScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -71,7 +70,6 @@ export function CompareScreen({ navigation, route }) {
         />
       </View>
       <LapAnalysis lap={lap} referenceLap={referenceLap} />
-      <OptimalLap lap={lap} referenceLap={referenceLap} />
     </Screen>
   );
 }

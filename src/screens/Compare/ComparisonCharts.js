@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { ChartHeader } from '../../components/charts/ChartHeader';
 import { DistanceChart } from '../../components/charts/DistanceChart';
 import { getDeltaColor } from '../../components/compare/deltaColor';
 import { formatTimeGap } from '../../components/sessions/timeGap';
 import { AppText } from '../../components/ui';
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { LAYOUTS } from '../../engine/layouts';
 import { useFormat } from '../../hooks/useFormat';
 import { getSectionAt } from '../../track';
@@ -57,22 +57,6 @@ function describeDelta(profile, reference, cursor) {
         color: getDeltaColor(cursor.deltaMs),
       }
     : { text: MISSING_VALUE, color: colors.textSecondary };
-}
-
-function ChartHeader({ title, detail, children }) {
-  return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {title}
-        </AppText>
-        <AppText variant="label" numberOfLines={1}>
-          {detail}
-        </AppText>
-      </View>
-      {children}
-    </View>
-  );
 }
 
 export function ComparisonCharts({
@@ -147,13 +131,3 @@ export function ComparisonCharts({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-  },
-  titles: { flex: 1 },
-});

@@ -1,17 +1,18 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, LoadingState } from '../../components/ui';
 import { findLargestLosses } from '../../engine/comparison';
 import { LargestLosses } from './LargestLosses';
+import { OptimalLap } from './OptimalLap';
 import { TraceComparison } from './TraceComparison';
 import { useLapProfile } from './useLapProfile';
 
-// Keeps the optimal lap from flashing into view while the fixes load.
-const LOADING_HEIGHT = 640;
+// Renders after the map and the charts, which fill the first screen.
+function DeferredContent({ children }) {
+  return useDeferredValue(children, null);
+}
 
-/** Everything that needs the fixes of both laps. */
 export function LapAnalysis({ lap, referenceLap }) {
   const { t } = useTranslation();
   const lapResult = useLapProfile(lap);
@@ -29,21 +30,20 @@ export function LapAnalysis({ lap, referenceLap }) {
   }
 
   if (lapResult.isLoading || referenceResult.isLoading) {
-    return (
-      <View style={styles.loading}>
-        <LoadingState />
-      </View>
-    );
+    return <LoadingState />;
   }
   if (!profile || !reference) {
     return (
-      <EmptyState icon={RouteOff} message={t('sessions.trace.unavailable')}>
-        <Button
-          title={t('common.retry')}
-          variant="secondary"
-          onPress={retryLoading}
-        />
-      </EmptyState>
+      <>
+        <EmptyState icon={RouteOff} message={t('sessions.trace.unavailable')}>
+          <Button
+            title={t('common.retry')}
+            variant="secondary"
+            onPress={retryLoading}
+          />
+        </EmptyState>
+        <OptimalLap lap={lap} referenceLap={referenceLap} />
+      </>
     );
   }
   return (
@@ -53,14 +53,13 @@ export function LapAnalysis({ lap, referenceLap }) {
         reference={reference}
         losses={losses}
       />
-      <LargestLosses
-        losses={losses}
-        hasInvalidLap={!lap.valid || !referenceLap.valid}
-      />
+      <DeferredContent>
+        <LargestLosses
+          losses={losses}
+          hasInvalidLap={!lap.valid || !referenceLap.valid}
+        />
+        <OptimalLap lap={lap} referenceLap={referenceLap} />
+      </DeferredContent>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { height: LOADING_HEIGHT, paddingBottom: LOADING_HEIGHT / 2 },
-});
