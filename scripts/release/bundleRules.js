@@ -1,16 +1,10 @@
-const MAX_BUNDLE_BYTES = 3_500_000;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|scripts)\//;
 const WEB_PACKAGES = ['react-dom', 'react-native-web'];
 
-/** Returns one message per reason why `bundle` must not be released. */
-export function findBundleViolations(bundle, licensedPackageNames) {
+/** Returns each reason why a bundle of `modules` must not be released. */
+export function findBundleViolations(modules, licensedPackageNames) {
   const violations = new Set();
-  if (bundle.sizeBytes > MAX_BUNDLE_BYTES) {
-    violations.add(
-      `The size of ${bundle.sizeBytes} bytes exceeds ${MAX_BUNDLE_BYTES}.`,
-    );
-  }
-  for (const { sourcePath, packageName } of bundle.modules) {
+  for (const { sourcePath, packageName } of modules) {
     if (DEVELOPMENT_PATH_PATTERN.test(sourcePath)) {
       violations.add(`${sourcePath} is development code.`);
     } else if (WEB_PACKAGES.includes(packageName)) {

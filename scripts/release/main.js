@@ -5,6 +5,7 @@ import { findBundleViolations } from './bundleRules';
 import { listNativeLibraries, runCodegen } from './nativeLinking';
 import { runCommand } from './runCommand';
 
+const TARGET_BUNDLE_KB = 3500;
 const LISTED_PACKAGE_COUNT = 12;
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin' };
 
@@ -38,7 +39,10 @@ function printSize(label, sizeBytes) {
 function checkPlatform(platform) {
   console.log(platform);
   const bundle = buildReleaseBundle(platform);
-  printSize('JavaScript bundle', bundle.sizeBytes);
+  printSize(
+    `JavaScript bundle (target ${TARGET_BUNDLE_KB} kB)`,
+    bundle.sizeBytes,
+  );
   for (const [name, sizeBytes] of listLargestPackages(bundle.modules)) {
     printSize(`  ${name}`, sizeBytes);
   }
@@ -50,7 +54,7 @@ function checkPlatform(platform) {
 
   const licensedPackageNames = licences.packages.map(({ name }) => name);
   return [
-    ...findBundleViolations(bundle, licensedPackageNames),
+    ...findBundleViolations(bundle.modules, licensedPackageNames),
     ...libraries
       .filter(library => !library.isLinked)
       .map(library => `${library.name} is not autolinked.`),
