@@ -5,6 +5,8 @@ import { spacing } from '../../constants/theme';
 // Holding the scroll position would hide a row added at the top.
 const FREE_SCROLL_POSITION = { disabled: true };
 
+const DRAW_DISTANCE = 150;
+
 function getItemId(item) {
   return item.id;
 }
@@ -13,6 +15,7 @@ function getItemId(item) {
 export function CardList({ header, footer, ...listProps }) {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemId}
       maintainVisibleContentPosition={FREE_SCROLL_POSITION}
       contentContainerStyle={styles.content}
