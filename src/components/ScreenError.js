@@ -48,5 +48,5 @@ export function ScreenError({ onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { width: '100%', maxWidth: sizes.maxDialogWidth, gap: spacing.sm },
+  actions: { width: '100%', maxWidth: sizes.maxDialogWidth, gap: spacing.lg },
 });
