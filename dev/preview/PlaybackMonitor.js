@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { corners } from '../../src/track';
 import { findLocalVoice } from '../standIns/browserSpeech';
 
 const REFRESH_INTERVAL_MS = 200;
@@ -13,6 +14,14 @@ function describeVoice({ services, runtime }) {
     return 'click the page to allow sound';
   }
   return services.clock.getSpeed() > 1 ? 'silent while sped up' : voice.name;
+}
+
+/** Replaces the phonetic spelling that ends a note with the real name. */
+function formatCaption(text) {
+  const corner = corners.find(({ spokenNames }) =>
+    text.endsWith(`, ${spokenNames.en}`),
+  );
+  return corner ? text.replace(corner.spokenNames.en, corner.name) : text;
 }
 
 function readSnapshot(preview) {
@@ -48,7 +57,7 @@ export function PlaybackMonitor({ preview }) {
         <h3>Captions ({snapshot.voiceDescription})</h3>
         <ol aria-label="Captions">
           {snapshot.utterances.map(({ text }, index) => (
-            <li key={index}>{text}</li>
+            <li key={index}>{formatCaption(text)}</li>
           ))}
         </ol>
       </section>

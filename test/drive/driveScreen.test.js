@@ -149,6 +149,24 @@ describe('position chips', () => {
   });
 });
 
+describe('links', () => {
+  test('opens Help with one press while driving', async () => {
+    await renderDriving();
+
+    await pressButton('Help');
+
+    expect(screen.getByRole('button', { name: /112/ })).toBeOnTheScreen();
+  });
+
+  test('ignores a press on the status chip while driving', async () => {
+    await renderDriving();
+
+    await pressButton(/status/i);
+
+    expect(getButton('Start session')).toBeOnTheScreen();
+  });
+});
+
 describe('map', () => {
   test('stops following after a pan, until Recenter', async () => {
     await renderDriving();

@@ -12,7 +12,7 @@ export const CARD_HEIGHT = 172;
 export const COMPACT_CARD_HEIGHT = 144;
 
 const BADGE_SIZE = 80;
-const COMPACT_BADGE_SIZE = 72;
+const COMPACT_BADGE_SIZE = 64;
 const CALL_FONT_SIZE = 46;
 const CALL_LINE_HEIGHT = 52;
 // A longer direction word ("rechts") leaves no width for the distance.
@@ -61,7 +61,7 @@ export function CalledCorner({ drive, card, isCompact }) {
   const { t } = useTranslation();
   const { corner, linkedCorners } = card;
   const isDistanceInline =
-    !isCompact && t('notes.directions.R').length <= MAX_INLINE_DIRECTION_LENGTH;
+    t('notes.directions.R').length <= MAX_INLINE_DIRECTION_LENGTH;
 
   return (
     <Card
@@ -125,8 +125,7 @@ const styles = StyleSheet.create({
   },
   compactCard: {
     minHeight: COMPACT_CARD_HEIGHT,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    padding: spacing.md,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
@@ -141,7 +140,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'baseline',
     gap: spacing.xs,
-    marginTop: -spacing.xs,
+    marginVertical: -spacing.xs,
   },
   caution: { marginLeft: spacing.sm, textTransform: 'uppercase' },
 });

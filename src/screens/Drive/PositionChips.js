@@ -1,4 +1,3 @@
-import Compass from 'lucide-react-native/icons/compass';
 import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
@@ -7,10 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Chip } from '../../components/ui';
 import { colors } from '../../constants/theme';
-import {
-  selectHasPosition,
-  selectIsOnCircuit,
-} from '../../controllers/driveSelectors';
+import { selectHasPosition } from '../../controllers/driveSelectors';
 import { useDriveState } from './useDriveState';
 
 const CHIPS = [
@@ -19,12 +15,6 @@ const CHIPS = [
     icon: Locate,
     color: colors.grey,
     isVisible: state => !selectHasPosition(state),
-  },
-  {
-    id: 'navigationMode',
-    icon: Compass,
-    color: colors.lightBlue,
-    isVisible: state => selectHasPosition(state) && !selectIsOnCircuit(state),
   },
   {
     id: 'weakGps',

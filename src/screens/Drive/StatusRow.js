@@ -4,18 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components/trackInfo/StatusChip';
 import { Button } from '../../components/ui';
 import { sizes, spacing } from '../../constants/theme';
+import { selectIsDrivingOnCircuit } from '../../controllers/driveSelectors';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 import { PositionChips } from './PositionChips';
+import { useDriveState } from './useDriveState';
 
 /** The chips and the Help button at the top of the map. */
 export function StatusRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isGranted = useLocationStatus() === 'granted';
+  const isDriving = useDriveState(selectIsDrivingOnCircuit);
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.chips}>
-        <StatusChip />
+        <View style={isDriving && styles.ignoreTouches}>
+          <StatusChip />
+        </View>
         {isGranted ? <PositionChips /> : null}
       </View>
       <Button
@@ -43,5 +48,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  // A stray touch must not replace the corner card with another tab.
+  ignoreTouches: { pointerEvents: 'none' },
   helpButton: { minWidth: sizes.driveControl, paddingHorizontal: spacing.sm },
 });

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/ui';
+import { Card, Chip } from '../../components/ui';
 import { InstrumentText } from '../../components/ui/InstrumentText';
-import { radii, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import {
   selectHasPosition,
   selectIsOnCircuit,
@@ -50,34 +51,43 @@ function SectionName() {
   ) : null;
 }
 
-/** The speed and, on the circuit, the lap times or else the section's name. */
+/** The mode off the circuit; on it, the lap times or else the section. */
+function StripDetail() {
+  const { t } = useTranslation();
+  const isOnCircuit = useDriveState(selectIsOnCircuit);
+  const laps = useSessions(state => state.activeSession?.laps);
+  const areTimesShown = useSetting('lapTimes') === 'shown';
+
+  if (!isOnCircuit) {
+    return (
+      <Chip
+        label={t('drive.chips.navigationMode')}
+        icon={Compass}
+        color={colors.lightBlue}
+        style={styles.modeChip}
+      />
+    );
+  }
+  return laps && areTimesShown ? <LapTimes laps={laps} /> : <SectionName />;
+}
+
 export function TopStrip({ isCompact }) {
   const { t } = useTranslation();
   const { speedUnit } = useFormat();
   const hasPosition = useDriveState(selectHasPosition);
-  const isOnCircuit = useDriveState(selectIsOnCircuit);
-  const laps = useSessions(state => state.activeSession?.laps);
-  const hasLapTimes = useSetting('lapTimes') === 'shown' && laps !== undefined;
 
   if (!hasPosition) {
     return null;
   }
   return (
-    <Card
-      style={[
-        styles.strip,
-        isCompact && styles.compactStrip,
-        !isOnCircuit && styles.speedOnly,
-      ]}
-    >
+    <Card style={[styles.strip, isCompact && styles.compactStrip]}>
       <View accessible style={styles.speed}>
         <InstrumentText variant="label">
           {t('drive.strip.speed', { unit: speedUnit })}
         </InstrumentText>
         <Speed />
       </View>
-      {isOnCircuit && hasLapTimes ? <LapTimes laps={laps} /> : null}
-      {isOnCircuit && !hasLapTimes ? <SectionName /> : null}
+      <StripDetail />
     </Card>
   );
 }
@@ -85,7 +95,7 @@ export function TopStrip({ isCompact }) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.lg, borderRadius: radii.xl },
   compactStrip: { gap: spacing.sm, paddingVertical: spacing.sm },
-  speedOnly: { alignSelf: 'flex-start' },
+  modeChip: { flexShrink: 1, alignSelf: 'center', marginLeft: 'auto' },
   speed: { minWidth: SPEED_WIDTH },
   section: { flex: 1, gap: spacing.sm },
 });

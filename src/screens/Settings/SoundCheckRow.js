@@ -45,7 +45,7 @@ export function SoundCheckRow() {
         <IconButton
           icon={Play}
           label={t('settings.soundCheck.title')}
-          disabled={unavailableReason !== null || status === 'playing'}
+          disabled={unavailableReason !== null}
           onPress={handlePress}
         />
       }
