@@ -1,6 +1,6 @@
 import { createVirtualClock } from './virtualClock';
 
-const TICK_INTERVAL_MS = 10;
+const TICK_INTERVAL_MS = 25;
 
 /** A clock service that follows real time, multiplied by `speed`; 0 pauses it. */
 export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {

@@ -161,7 +161,7 @@ describe('links', () => {
   test('ignores a press on the status chip while driving', async () => {
     await renderDriving();
 
-    await pressButton(/status/i);
+    await pressButton(/^Timetable/);
 
     expect(getButton('Start session')).toBeOnTheScreen();
   });

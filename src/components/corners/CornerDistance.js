@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import { usePolledValue } from '../../hooks/usePolling';
-import { InstrumentText } from '../ui/InstrumentText';
+import { PolledText } from '../ui/PolledText';
 import { getRemainingDistanceM } from './remainingDistance';
 
 // Single metres change too fast to be read.
@@ -8,21 +7,17 @@ const DISTANCE_STEP_M = 10;
 
 /** The metres to `corner`, counting down between fixes. */
 export function CornerDistance({ drive, corner, variant }) {
-  const distanceM = usePolledValue(
-    useCallback(
-      () =>
-        Math.round(getRemainingDistanceM(drive, corner) / DISTANCE_STEP_M) *
-        DISTANCE_STEP_M,
-      [drive, corner],
-    ),
+  const readDistanceM = useCallback(
+    () =>
+      Math.round(getRemainingDistanceM(drive, corner) / DISTANCE_STEP_M) *
+      DISTANCE_STEP_M,
+    [drive, corner],
   );
   return (
-    <InstrumentText
+    <PolledText
       testID="corner-distance"
       variant={variant}
-      allowFontScaling={false}
-    >
-      {distanceM}
-    </InstrumentText>
+      readValue={readDistanceM}
+    />
   );
 }

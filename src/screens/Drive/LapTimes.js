@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { LiveDelta } from '../../components/compare/LiveDelta';
 import { InstrumentText } from '../../components/ui/InstrumentText';
+import { PolledText } from '../../components/ui/PolledText';
 import { colors, fonts } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { findBestLap } from '../../controllers/sessionSelectors';
-import { usePolledValue } from '../../hooks/usePolling';
 import { formatLapTime } from '../../utils/format';
 import { useDriveState } from './useDriveState';
 
@@ -15,22 +15,18 @@ const FINISHED_TIME_WIDTH = 56;
 
 function RunningTime({ color }) {
   const { drive } = useRuntime();
-  const timeText = usePolledValue(
-    useCallback(
-      () => formatLapTime(drive.getLapElapsedMs() ?? 0, FRACTION_DIGITS),
-      [drive],
-    ),
+  const readTime = useCallback(
+    () => formatLapTime(drive.getLapElapsedMs() ?? 0, FRACTION_DIGITS),
+    [drive],
   );
   return (
-    <InstrumentText
+    <PolledText
       adjustsFontSizeToFit
       testID="running-lap-time"
       variant="figure"
       color={color}
-      allowFontScaling={false}
-    >
-      {timeText}
-    </InstrumentText>
+      readValue={readTime}
+    />
   );
 }
 
