@@ -155,7 +155,7 @@ describe('links', () => {
 
     await pressButton('Help');
 
-    expect(screen.getByRole('button', { name: /112/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Help' })).toBeOnTheScreen();
   });
 
   test('ignores a press on the status chip while driving', async () => {

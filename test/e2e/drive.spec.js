@@ -122,6 +122,7 @@ for (const language of ['en', 'de']) {
     for (const [width, height] of [
       [390, 844],
       [360, 640],
+      [320, 568],
       [844, 390],
       [640, 360],
     ]) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Card } from '../ui';
 import { InstrumentText } from '../ui/InstrumentText';
+import { CallText } from './CallText';
 import { CornerBadge } from './CornerBadge';
 import { CornerDistance } from './CornerDistance';
 import { formatCall } from './cornerText';
@@ -13,24 +14,10 @@ export const COMPACT_CARD_HEIGHT = 144;
 
 const BADGE_SIZE = 80;
 const COMPACT_BADGE_SIZE = 64;
-const CALL_FONT_SIZE = 46;
-const CALL_LINE_HEIGHT = 52;
+// Fits three digits, so that the call keeps its size during the countdown.
+const DISTANCE_WIDTH = 64;
 // A longer direction word ("rechts") leaves no width for the distance.
 const MAX_INLINE_DIRECTION_LENGTH = 5;
-
-function CallText({ corner }) {
-  const { t } = useTranslation();
-  return (
-    <InstrumentText
-      adjustsFontSizeToFit
-      variant="figureLarge"
-      allowFontScaling={false}
-      style={styles.call}
-    >
-      {formatCall(t, corner)}
-    </InstrumentText>
-  );
-}
 
 function LinkedCallText({ corner }) {
   const { t } = useTranslation();
@@ -130,12 +117,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   calls: { flex: 1, marginLeft: spacing.md },
-  call: {
-    fontSize: CALL_FONT_SIZE,
-    lineHeight: CALL_LINE_HEIGHT,
-    textTransform: 'uppercase',
-  },
-  distanceInline: { alignItems: 'flex-end' },
+  distanceInline: { alignItems: 'flex-end', minWidth: DISTANCE_WIDTH },
   distanceBelow: {
     flexDirection: 'row',
     alignItems: 'baseline',

@@ -21,7 +21,7 @@ function RunningTime({ color }) {
   );
   return (
     <PolledText
-      adjustsFontSizeToFit
+      ellipsizeMode="clip"
       testID="running-lap-time"
       variant="figure"
       color={color}
