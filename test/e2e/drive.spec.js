@@ -104,7 +104,7 @@ test('a long press ends a session while the car moves', async ({ page }) => {
 });
 
 for (const language of ['en', 'de']) {
-  test(`the longest call fits every phone size in ${language}`, async ({
+  test(`the widest call fits every phone size in ${language}`, async ({
     page,
   }) => {
     await openPreview(page, { query: PAUSED, settings: { language } });

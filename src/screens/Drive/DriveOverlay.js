@@ -42,7 +42,7 @@ export function DriveOverlay({ size, controls, onMapAreaLayout }) {
   const width = size.width - padding.paddingLeft - padding.paddingRight;
   const height = size.height - padding.paddingTop - padding.paddingBottom;
   const mapArea = (
-    <View key="mapArea" style={styles.mapArea} onLayout={onMapAreaLayout}>
+    <View style={styles.mapArea} onLayout={onMapAreaLayout}>
       <StatusRow />
     </View>
   );
@@ -53,7 +53,7 @@ export function DriveOverlay({ size, controls, onMapAreaLayout }) {
     return (
       <View style={[styles.overlay, styles.landscape, padding]}>
         <View style={[styles.panelColumn, { width: panelWidth }]}>
-          <TopStrip isCompact={isCompact} />
+          <TopStrip width={panelWidth} isCompact={isCompact} />
           <GuidancePanel isCompact={isCompact} style={styles.grow} />
           {controls}
         </View>
@@ -65,7 +65,7 @@ export function DriveOverlay({ size, controls, onMapAreaLayout }) {
   const isCompact = width < PANEL_WIDTH || height < MIN_PORTRAIT_HEIGHT;
   return (
     <View style={[styles.overlay, padding]}>
-      <TopStrip isCompact={isCompact} />
+      <TopStrip width={width} isCompact={isCompact} />
       {mapArea}
       <GuidancePanel isCompact={isCompact} />
       {controls}

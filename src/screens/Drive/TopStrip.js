@@ -17,16 +17,14 @@ import { useDriveState } from './useDriveState';
 
 // Fits three digits, so that the lap time stays in position.
 const SPEED_WIDTH = 112;
+// In a narrower strip, a large speed would cut off the lap time.
+const MIN_WIDTH_FOR_LARGE_SPEED = 340;
 
-function Speed() {
+function Speed({ variant }) {
   const { formatSpeed } = useFormat();
   const speedText = useDriveState(state => formatSpeed(state.speedKmh));
   return (
-    <InstrumentText
-      testID="speed"
-      variant="figureLarge"
-      allowFontScaling={false}
-    >
+    <InstrumentText testID="speed" variant={variant} allowFontScaling={false}>
       {speedText}
     </InstrumentText>
   );
@@ -71,21 +69,22 @@ function StripDetail() {
   return laps && areTimesShown ? <LapTimes laps={laps} /> : <SectionName />;
 }
 
-export function TopStrip({ isCompact }) {
+export function TopStrip({ width, isCompact }) {
   const { t } = useTranslation();
   const { speedUnit } = useFormat();
   const hasPosition = useDriveState(selectHasPosition);
+  const isSpeedLarge = width >= MIN_WIDTH_FOR_LARGE_SPEED;
 
   if (!hasPosition) {
     return null;
   }
   return (
     <Card style={[styles.strip, isCompact && styles.compactStrip]}>
-      <View accessible style={styles.speed}>
+      <View accessible style={isSpeedLarge && styles.largeSpeed}>
         <InstrumentText variant="label">
           {t('drive.strip.speed', { unit: speedUnit })}
         </InstrumentText>
-        <Speed />
+        <Speed variant={isSpeedLarge ? 'figureLarge' : 'figure'} />
       </View>
       <StripDetail />
     </Card>
@@ -96,6 +95,6 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: spacing.lg, borderRadius: radii.xl },
   compactStrip: { gap: spacing.sm, paddingVertical: spacing.sm },
   modeChip: { flexShrink: 1, alignSelf: 'center', marginLeft: 'auto' },
-  speed: { minWidth: SPEED_WIDTH },
+  largeSpeed: { minWidth: SPEED_WIDTH },
   section: { flex: 1, gap: spacing.sm },
 });
