@@ -16,9 +16,7 @@ function isCrawling(fix) {
 /** Keeps the `fixes` within `durationMs` before the last one. */
 function filterRecentFixes(fixes, durationMs) {
   const lastTimeMs = fixes[fixes.length - 1].t;
-  return fixes.filter(
-    ({ t }) => t >= lastTimeMs - durationMs && t <= lastTimeMs,
-  );
+  return fixes.filter(({ t }) => t >= lastTimeMs - durationMs);
 }
 
 /** Returns the fixes that the engine needs to start this lap again. */
@@ -79,8 +77,11 @@ export function createFixJournal({ writer, getTotals }) {
   }
 
   function extendMargins(fix) {
-    // Trimming before the push keeps the fix that precedes a long gap.
-    if (Math.abs(fix.t - recentFixes[0]?.t) > 2 * MAX_LEAD_IN_MS) {
+    if (fix.t < recentFixes[recentFixes.length - 1]?.t) {
+      // The receiver's clock stepped back; a lead-in must stay in time order.
+      recentFixes = [];
+    } else if (fix.t - recentFixes[0]?.t > 2 * MAX_LEAD_IN_MS) {
+      // Trimming before the push keeps the fix that precedes a long gap.
       recentFixes = filterRecentFixes(recentFixes, MAX_LEAD_IN_MS);
     }
     recentFixes.push(fix);

@@ -104,6 +104,19 @@ test.describe('with stored sessions', () => {
       .toBeGreaterThan(westBox.x + 100);
   });
 
+  test('a swiped row opens its session after the deletion is cancelled', async ({
+    page,
+  }) => {
+    const sessionRow = page.getByRole('button', { name: /4 laps/ });
+    await dragAcross(page, sessionRow, 0.9, 0.4);
+    await page.getByTestId('swipe-delete').click();
+    await pressButton(page, 'Cancel');
+
+    await sessionRow.click();
+
+    await expect(page.getByRole('button', { name: /^Lap 4,/ })).toBeVisible();
+  });
+
   test('axe finds nothing serious from History to Lap detail', async ({
     page,
   }) => {

@@ -80,6 +80,23 @@ test('a session keeps each fix once, also where two laps overlap', async () => {
   );
 });
 
+test('a clock step back just before a lap leaves its fixes in time order', async () => {
+  const events = createDriveEvents([
+    { fixCount: 20, layout: 'full' },
+    { fixCount: 20, layout: 'full' },
+  ]);
+  const drive = createScriptedDrive();
+  const app = await launchSessions({ drive });
+  await app.sessions.startSession();
+  [...events.slice(0, 10), ...events].forEach(drive.emitEvent);
+
+  const storedFixes = await app.sessions.loadLapFixes(
+    app.listSessions()[0].laps[0].id,
+  );
+
+  expect(listTimes(storedFixes)).toEqual(listTimes(listFixes(events)));
+});
+
 test('no write grows with the lap in progress', async () => {
   const { fixes } = simulateLaps({ rateHz: 5 });
   const app = await launchSessions();

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { getForwardDistance, track } from '../../track';
-import { interpolate } from '../../utils/math';
+import { clamp, interpolate } from '../../utils/math';
 
 export const AXIS_FONT_SIZE = 11;
 export const PLOT_INSETS = { top: 8, right: 8, bottom: 22, left: 34 };
@@ -56,7 +56,7 @@ export function layOutSectionLabels(scaleX, startDistM) {
     const distanceM = getForwardDistance(startDistM, (startM + endM) / 2);
     const halfWidth = (name.length * CHARACTER_WIDTH) / 2;
     const tickX = scaleX(distanceM);
-    const x = Math.min(Math.max(tickX, halfWidth), maxRight - halfWidth);
+    const x = clamp(tickX, halfWidth, maxRight - halfWidth);
     const isOverlapping = labels.some(
       label =>
         Math.abs(label.x - x) < label.halfWidth + halfWidth + MIN_LABEL_GAP,

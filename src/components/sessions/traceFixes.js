@@ -1,7 +1,7 @@
 import { getDistanceBetween } from '../../engine/fix';
+import { SPIKE_KMH } from '../../engine/topSpeedTracker';
 import { toLocalPoint } from '../../track';
 
-const SPIKE_KMH = 40;
 const MIN_STEP_M = 20;
 // Keeps a stop in the trace, although the car barely moves.
 const MIN_SPEED_STEP_KMH = 10;

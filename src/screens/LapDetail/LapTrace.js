@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 import { SpeedLegend } from '../../components/map/SpeedLegend';
@@ -10,6 +10,7 @@ import { Button, EmptyState, LoadingState } from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
 import { LAYOUTS } from '../../engine/layouts';
 import { useLapFixes } from '../../hooks/useFixes';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { getPointAt, toLatLon } from '../../track';
 import { SpeedChart } from './SpeedChart';
 
@@ -34,8 +35,7 @@ function listMarkers(lap, cursorM, t) {
 /** The speed-coloured map and the chart that moves its marker. */
 export function LapTrace({ lap }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const [cursorM, setCursorM] = useState(null);
   const { status, fixes: storedFixes, retry } = useLapFixes(lap.id);
   const fixes = useMemo(

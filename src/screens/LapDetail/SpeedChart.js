@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { ChartHeader } from '../../components/charts/ChartHeader';
 import { getValueAt } from '../../components/charts/chartLayout';
 import { DistanceChart } from '../../components/charts/DistanceChart';
 import { AppText } from '../../components/ui';
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { LAYOUTS } from '../../engine/layouts';
 import { useFormat } from '../../hooks/useFormat';
 import { getSectionAt } from '../../track';
@@ -47,17 +48,9 @@ export function SpeedChart({ lap, fixes, cursorM, onCursorChange }) {
   const { title, detail, speed } = describeCursor();
   return (
     <View>
-      <View style={styles.readout}>
-        <View style={styles.position}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {title}
-          </AppText>
-          <AppText variant="label" numberOfLines={1}>
-            {detail}
-          </AppText>
-        </View>
+      <ChartHeader title={title} detail={detail}>
         <AppText variant="figureSmall">{speed}</AppText>
-      </View>
+      </ChartHeader>
       <DistanceChart
         series={series}
         lengthM={lengthM}
@@ -71,13 +64,3 @@ export function SpeedChart({ lap, fixes, cursorM, onCursorChange }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  readout: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-  },
-  position: { flex: 1 },
-});

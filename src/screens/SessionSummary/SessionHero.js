@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { AppText, Button, Figure, IconButton } from '../../components/ui';
 import { colors, radii, spacing } from '../../constants/theme';
 import { findSessionBestLap } from '../../controllers/sessionSelectors';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { formatLapTime } from '../../utils/format';
 import { HeroMap } from './HeroMap';
 
@@ -29,8 +30,7 @@ export function SessionHero({ session, onRename }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const bestLap = findSessionBestLap(session);
 
   function openBestLap() {
