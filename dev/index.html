@@ -32,6 +32,12 @@
         color-scheme: dark;
         background: #0a0a0a;
       }
+      /* As on a phone, a covered screen keeps its layout. FlashList would
+         otherwise measure every row as 0 high, and mount all of them. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* react-native-web ignores thumbColor while a Switch is on. */
       #root div:has(+ input[role='switch']) {
         background-color: #fff !important;
