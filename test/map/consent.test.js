@@ -7,6 +7,8 @@ import { mountedMaps } from './fakeMaps';
 import { layOutMaps, loadGoogleMaps, queryParts } from './renderMap';
 
 jest.mock('react-native-maps', () => require('./fakeMaps'));
+// The tab bar's timers would otherwise fire outside act().
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 
 const QUESTION = 'Show streets from Google Maps?';
 const SETTING = 'Streets from Google Maps';

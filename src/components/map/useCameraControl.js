@@ -1,6 +1,26 @@
-import { useEffect, useMemo } from 'react';
-import { getFixedCamera } from './framing';
+import { useEffect, useMemo, useRef } from 'react';
+import { getClearArea, getFixedCamera } from './framing';
 import { createPoseTracker, SAMPLE_INTERVAL_MS } from './poseTracker';
+
+/** Keeps a panned map's centre in view when the phone is rotated. */
+function useCenterOnRotation(renderer, viewport, isEnabled) {
+  const centerRef = useRef(null);
+
+  useEffect(() => {
+    const to = getClearArea(viewport).center;
+    const from = centerRef.current ?? to;
+    centerRef.current = to;
+    // A card that appears moves the centre only vertically, and is ignored.
+    if (isEnabled && to.x !== from.x) {
+      const camera = renderer.getCamera();
+      renderer.setCamera({
+        ...camera,
+        anchorX: camera.anchorX + to.x - from.x,
+        anchorY: camera.anchorY + to.y - from.y,
+      });
+    }
+  }, [renderer, viewport, isEnabled]);
+}
 
 /**
  * Drives a map's camera and arrow from its props. `renderer` is a stable
@@ -16,6 +36,7 @@ export function useCameraControl(
   // Compared by value, so that an inline `camera` object does not undo a pan.
   const { fromDistM, toDistM, headingUp, lat, lon, radiusM } = camera;
   const tracker = useMemo(() => createPoseTracker(renderer), [renderer]);
+  useCenterOnRotation(renderer, viewport, isFree && isActive);
 
   useEffect(() => {
     if (!isFree && !getFollowedPose?.()) {
