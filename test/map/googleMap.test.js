@@ -167,6 +167,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(onPan).toHaveBeenCalledTimes(count);
   });
 
+  test('a gesture stops following before the camera prop changes', async () => {
+    const getPose = createMovingPose(5000, 50);
+    await renderMap(BaseMap, { camera: 'follow', getPose, interactive: true });
+
+    await moveCamera({ heading: 10 }, { isGesture: true });
+    await advanceTimers(500);
+
+    expect(mountedMaps[0].camera.heading).toBe(10);
+  });
+
   test('the outline becomes a ribbon after a pinch', async () => {
     await renderMap(BaseMap, { interactive: true });
     expect(queryParts('map-asphalt')).toHaveLength(0);

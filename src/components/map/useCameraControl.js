@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { getClearArea, getFixedCamera } from './framing';
 import { createPoseTracker, SAMPLE_INTERVAL_MS } from './poseTracker';
 
@@ -25,10 +25,11 @@ function useCenterOnRotation(renderer, viewport, isEnabled) {
 /**
  * Drives a map's camera and arrow from its props. `renderer` is a stable
  * object with getCamera, setCamera, glideCamera, setArrow and glideArrow.
+ * Returns the function that the map must call when a gesture starts.
  */
 export function useCameraControl(
   renderer,
-  { camera, orientation, getPose, isActive, viewport },
+  { camera, orientation, getPose, isActive, viewport, onPan },
 ) {
   const isFree = camera === 'free';
   const isFollowing = camera === 'follow';
@@ -36,7 +37,13 @@ export function useCameraControl(
   // Compared by value, so that an inline `camera` object does not undo a pan.
   const { fromDistM, toDistM, headingUp, lat, lon, radiusM } = camera;
   const tracker = useMemo(() => createPoseTracker(renderer), [renderer]);
+  // Stops following at once: `camera` becomes 'free' only after a render.
+  const isPannedRef = useRef(false);
   useCenterOnRotation(renderer, viewport, isFree && isActive);
+
+  useEffect(() => {
+    isPannedRef.current = false;
+  }, [isFollowing]);
 
   useEffect(() => {
     if (!isFree && !getFollowedPose?.()) {
@@ -61,7 +68,11 @@ export function useCameraControl(
       return undefined;
     }
     function samplePose() {
-      tracker.addSample(getPose?.(), { isFollowing, viewport, orientation });
+      tracker.addSample(getPose?.(), {
+        isFollowing: isFollowing && !isPannedRef.current,
+        viewport,
+        orientation,
+      });
     }
     samplePose();
     if (!getPose) {
@@ -71,4 +82,9 @@ export function useCameraControl(
     const intervalId = setInterval(samplePose, SAMPLE_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [tracker, getPose, isActive, isFollowing, viewport, orientation]);
+
+  return useCallback(() => {
+    isPannedRef.current = true;
+    onPan?.();
+  }, [onPan]);
 }

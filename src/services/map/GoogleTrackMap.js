@@ -16,7 +16,7 @@ import { useGoogleRenderer } from './useGoogleRenderer';
 const LOADING_PROPS = { camera: 'free', isActive: false };
 
 function GoogleScene(props) {
-  const { viewport, interactive, onPan, onLoad } = props;
+  const { viewport, interactive, onLoad } = props;
   const [isLoaded, setIsLoaded] = useState(false);
   const [initialCamera] = useState(() => getInitialCamera(props));
   const [initialGoogleCamera] = useState(() =>
@@ -26,7 +26,10 @@ function GoogleScene(props) {
     initialCamera,
     viewport,
   );
-  useCameraControl(renderer, isLoaded ? props : { ...props, ...LOADING_PROPS });
+  const handleGestureStart = useCameraControl(
+    renderer,
+    isLoaded ? props : { ...props, ...LOADING_PROPS },
+  );
 
   // iOS sends this event each time it finishes rendering tiles.
   function handleMapLoaded() {
@@ -38,7 +41,7 @@ function GoogleScene(props) {
 
   function handleMoveStart(region, { isGesture }) {
     if (isGesture) {
-      onPan?.();
+      handleGestureStart();
     }
   }
 

@@ -36,7 +36,7 @@ function useLabels({ corners, places, selectedPlaceId }, snapshot) {
 
 export function SvgScene(props) {
   const { viewport, markers, interactive } = props;
-  const { onPan, onCornerPress, onPlacePress } = props;
+  const { onCornerPress, onPlacePress } = props;
   const [initialCamera] = useState(() => getInitialCamera(props));
   const {
     renderer,
@@ -47,7 +47,7 @@ export function SvgScene(props) {
     rasterZoom,
     handleCameraIdle,
   } = useSvgRenderer(initialCamera, viewport);
-  useCameraControl(renderer, props);
+  const handleGestureStart = useCameraControl(renderer, props);
 
   const snapshot = useMemo(
     () => ({ camera: snapshotCamera, viewport }),
@@ -96,7 +96,7 @@ export function SvgScene(props) {
   return interactive ? (
     <MapGestures
       sharedCamera={sharedCamera}
-      onStart={onPan}
+      onStart={handleGestureStart}
       onIdle={handleCameraIdle}
     >
       {content}
