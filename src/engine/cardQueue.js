@@ -1,19 +1,19 @@
 import { getSignedDistance } from '../track';
 import { getEntryDistanceM } from './noteTiming';
 
-/** Holds the called corners that are still ahead, and derives the card. */
-export function createCardQueue() {
+/**
+ * Holds the called corners that are still ahead, and derives the card.
+ * `listLinkedCorners(entry)` gives the corners that the card shows after "into".
+ */
+export function createCardQueue(listLinkedCorners) {
   let entries = [];
   let card = null;
 
   function createCard(motion) {
-    const [{ corner }, ...laterEntries] = entries;
-    const breakIndex = laterEntries.findIndex(entry => !entry.followsClosely);
-    const linkedEntries =
-      breakIndex < 0 ? laterEntries : laterEntries.slice(0, breakIndex);
+    const { corner } = entries[0];
     return {
       corner,
-      linkedCorners: linkedEntries.map(entry => entry.corner),
+      linkedCorners: listLinkedCorners(entries[0]),
       calledAtDistanceM:
         corner === card?.corner
           ? card.calledAtDistanceM

@@ -30,7 +30,7 @@ export const NO_LOOKAHEAD = { leadSec: 0, deadlineSec: 0 };
 
 /** Tracks which corners were called, and decides when the next note fires. */
 export function createNoteScheduler() {
-  const cardQueue = createCardQueue();
+  const cardQueue = createCardQueue(listLinkedCorners);
   let entries = [];
   let leadSec = 0;
   let lastCalledIndex = null;
@@ -67,6 +67,16 @@ export function createNoteScheduler() {
       run.push(getEntry(firstEntry.index + run.length));
     }
     return run;
+  }
+
+  function listNoteEntries(firstEntry) {
+    return listRun(firstEntry, LINK_DISTANCE_M, MAX_CORNERS_PER_NOTE);
+  }
+
+  function listLinkedCorners(entry) {
+    return listNoteEntries(entry)
+      .slice(1)
+      .map(({ corner }) => corner);
   }
 
   function findEntryAhead({ distM }) {
@@ -150,11 +160,7 @@ export function createNoteScheduler() {
 
   /** Marks the next note's corners as called, and returns their indices. */
   function fireNote(motion) {
-    const noteEntries = listRun(
-      findUncalledEntry(motion),
-      LINK_DISTANCE_M,
-      MAX_CORNERS_PER_NOTE,
-    );
+    const noteEntries = listNoteEntries(findUncalledEntry(motion));
     lastCalledIndex = noteEntries[noteEntries.length - 1].index;
     cardQueue.addEntries(noteEntries, motion);
     return noteEntries.map(entry => entry.index);

@@ -122,6 +122,18 @@ test('the card steps through every called corner', async () => {
   expect([...shownIds]).toEqual(calls.flatMap(call => call.cornerIds));
 });
 
+test('the card names a linked corner that the next note will call', async () => {
+  const { drive, playFixes } = createHarness();
+
+  await playFixes({
+    until: () => drive.store.getState().card?.corner.id === 'adenauer-forst',
+  });
+
+  expect(drive.store.getState().card.linkedCorners).toMatchObject([
+    { id: 'adenauer-forst-exit' },
+  ]);
+});
+
 test('the card appears at the lead while the voice is off', async () => {
   const { drive, playFixes } = createHarness({ options: { voiceOn: false } });
 
