@@ -1,8 +1,16 @@
+import { setTimeout as delay } from 'timers/promises';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { getAppRuntime } from '../../src/controllers/appRuntime';
 import { encodeOnboardedSettings } from './onboardedSettings';
 import { createTestServices } from './testServices';
+
+// The tab view sets state from a real timer after each transition.
+const TAB_TRANSITION_MS = 80;
+
+function waitForTabTransition() {
+  return act(() => delay(TAB_TRANSITION_MS));
+}
 
 /**
  * Launches the whole app on stand-ins. Unless `isFirstLaunch` is set, a store
@@ -21,6 +29,7 @@ export async function renderApp({
   const runtime = getAppRuntime(services);
   const { unmount } = render(<App services={services} />);
   await act(() => runtime.loaded);
+  await waitForTabTransition();
 
   /** Delivers `fixes` at their own pace on the virtual clock. */
   function playFixes(fixes) {
@@ -46,10 +55,13 @@ export async function renderApp({
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function openTab(title) {
   const tab = await screen.findByLabelText(new RegExp(`^${title}, tab`));
-  await act(async () => fireEvent.press(tab));
+  fireEvent.press(tab);
+  await waitForTabTransition();
 }
