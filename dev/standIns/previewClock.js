@@ -13,6 +13,21 @@ export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {
     return isAdvancing ? 0 : (performance.now() - lastTickAtMs) * speed;
   }
 
+  function finishAdvance() {
+    isAdvancing = false;
+    lastTickAtMs = performance.now();
+  }
+
+  function catchUpSync() {
+    const elapsedMs = getTimeSinceTickMs();
+    isAdvancing = true;
+    try {
+      virtualClock.advanceSync(elapsedMs);
+    } finally {
+      finishAdvance();
+    }
+  }
+
   /** Catches up with real time, then jumps `durationMs` further. */
   async function advance(durationMs) {
     const totalMs = getTimeSinceTickMs() + durationMs;
@@ -20,8 +35,7 @@ export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {
     try {
       await virtualClock.advance(totalMs);
     } finally {
-      isAdvancing = false;
-      lastTickAtMs = performance.now();
+      finishAdvance();
     }
   }
 
@@ -29,7 +43,8 @@ export function createPreviewClock({ startEpochMs, speed: initialSpeed }) {
     return virtualClock.getMonotonicMs() + getTimeSinceTickMs();
   }
 
-  setInterval(() => advance(0), TICK_INTERVAL_MS);
+  // Only a sped-up tick is long enough to need promises settled within it.
+  setInterval(() => (speed > 1 ? advance(0) : catchUpSync()), TICK_INTERVAL_MS);
 
   return {
     getMonotonicMs,
