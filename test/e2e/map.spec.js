@@ -107,6 +107,15 @@ test('a panned map keeps its view when the phone is rotated', async ({
   expect(arrow.y).toBeLessThan(390);
 });
 
+test('a double tap zooms in on the tapped point', async ({ page }) => {
+  await openDriveOnCircuit(page);
+  await readSettledArrow(page);
+
+  await page.mouse.dblclick(CENTER.x - 50, CENTER.y);
+
+  expect((await readSettledArrow(page)).x).toBeCloseTo(CENTER.x + 50, 0);
+});
+
 test('the circuit is in view from 2 km away', async ({ page }) => {
   await openPreview(page, { query: { speed: 0 } });
   await playFixes(page, simulateRemoteDrive().fixes.slice(0, 10));
