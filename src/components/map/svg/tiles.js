@@ -72,6 +72,12 @@ function isTileCovered(snapshot, { column, row }, scale) {
   return isCovered(snapshot, center, sizeM * Math.SQRT1_2);
 }
 
+/** Of the layers that follow the same line, the widest decides on the tiles. */
+function listWidestLayers(layers) {
+  const narrowFirst = [...layers].sort((a, b) => getReachPt(a) - getReachPt(b));
+  return new Map(narrowFirst.map(layer => [layer.chunks, layer])).values();
+}
+
 function toTileIndex(positionPt) {
   return Math.floor(positionPt / TILE_SIZE_PT);
 }
@@ -100,7 +106,7 @@ export function listTiles(layers, zoom, snapshot) {
     }
   }
 
-  for (const layer of layers) {
+  for (const layer of listWidestLayers(layers)) {
     for (const chunk of findChunks(layer, scale, coverageBox)) {
       const chunkBox = getChunkBox(chunk, scale, layer);
       addTiles(intersectBoxes(chunkBox, coverageBox));

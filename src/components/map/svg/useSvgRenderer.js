@@ -7,6 +7,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { createStore } from 'zustand/vanilla';
 import { GLIDE_DURATION_MS } from '../poseTracker';
 import { chooseRasterZoom, isSnapshotStale } from './snapshot';
 
@@ -22,19 +23,29 @@ export function useSvgRenderer(initialCamera, viewport) {
   const sharedCamera = useSharedValue(initialCamera);
   const sharedArrow = useSharedValue({ x: 0, y: 0, headingDeg: 0 });
   const reportedCamera = useSharedValue(initialCamera);
-  const [hasArrow, setHasArrow] = useState(false);
-  const [snapshotCamera, setSnapshotCamera] = useState(initialCamera);
-  const [rasterZoom, setRasterZoom] = useState(initialCamera.zoom);
+  // A store, so that a new snapshot does not render the gesture handlers.
+  const [store] = useState(() =>
+    createStore(() => ({
+      hasArrow: false,
+      snapshotCamera: initialCamera,
+      rasterZoom: initialCamera.zoom,
+    })),
+  );
 
-  const handleCameraMove = useCallback(camera => {
-    setSnapshotCamera(camera);
-    setRasterZoom(current => chooseRasterZoom(current, camera.zoom));
-  }, []);
+  const handleCameraMove = useCallback(
+    camera =>
+      store.setState(({ rasterZoom }) => ({
+        snapshotCamera: camera,
+        rasterZoom: chooseRasterZoom(rasterZoom, camera.zoom),
+      })),
+    [store],
+  );
 
-  const handleCameraIdle = useCallback(camera => {
-    setSnapshotCamera(camera);
-    setRasterZoom(camera.zoom);
-  }, []);
+  const handleCameraIdle = useCallback(
+    camera =>
+      store.setState({ snapshotCamera: camera, rasterZoom: camera.zoom }),
+    [store],
+  );
 
   useAnimatedReaction(
     () => sharedCamera.get(),
@@ -59,20 +70,12 @@ export function useSvgRenderer(initialCamera, viewport) {
         if (arrow) {
           sharedArrow.set(arrow);
         }
-        setHasArrow(arrow !== null);
+        store.setState({ hasArrow: arrow !== null });
       },
       glideArrow: arrow => sharedArrow.set(withTiming(arrow, GLIDE_TIMING)),
     }),
-    [sharedCamera, sharedArrow, reportedCamera, handleCameraIdle],
+    [store, sharedCamera, sharedArrow, reportedCamera, handleCameraIdle],
   );
 
-  return {
-    renderer,
-    sharedCamera,
-    sharedArrow,
-    hasArrow,
-    snapshotCamera,
-    rasterZoom,
-    handleCameraIdle,
-  };
+  return { renderer, store, sharedCamera, sharedArrow, handleCameraIdle };
 }
