@@ -6,8 +6,9 @@ import { createValueError } from './transferError';
 export const MIN_EPOCH_MS = 1e11;
 const MAX_EPOCH_MS = 1e14;
 
+// The fields are bounded here, because Date.parse in Hermes checks no ranges.
 const DATE_TIME_PATTERN =
-  /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
+  /^(\d{4})[-/](0[1-9]|1[0-2])[-/](\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-][01]\d):?([0-5]\d)?)?$/i;
 const GERMAN_DATE_PATTERN = /^(\d\d)\.(\d\d)\.(\d{4})/;
 
 /** Parses an ISO 8601 or German date and time; without an offset it is UTC. */
@@ -20,6 +21,9 @@ export function parseDateTime(text) {
   }
   const [, year, month, day, time, fraction, offsetHours, offsetMinutes] =
     match;
+  if (new Date(Date.UTC(year, month - 1, day)).getUTCDate() !== Number(day)) {
+    return NaN;
+  }
   const offset = offsetHours ? `${offsetHours}:${offsetMinutes ?? '00'}` : 'Z';
   return (
     Date.parse(`${year}-${month}-${day}T${time}${offset}`) +
