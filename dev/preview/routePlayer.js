@@ -9,7 +9,7 @@ import {
 
 const WATCH_POLL_INTERVAL_MS = 100;
 
-export const ROUTE_SIMULATORS = {
+const ROUTE_SIMULATORS = {
   flying: simulateDemoLaps,
   tourist: simulateTouristLaps,
   shortcut: simulateShortcutLap,

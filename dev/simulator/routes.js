@@ -1,9 +1,10 @@
+import { createTrajectory } from '../../src/engine/trajectory';
 import { getForwardDistance, toLocalPoint, track } from '../../src/track';
 import { KMH_PER_MPS } from '../../src/utils/units';
 import { createCircuitWaypoints, simulateDrive } from './circuitDrive';
 import { addSpeedSpike, addWeakFix } from './faults';
 import { sampleFixes } from './receiver';
-import { createSteadyWaypoints, createTrajectory } from './trajectory';
+import { createSteadyWaypoints } from './steadyWaypoints';
 
 export const RUN_UP_M = 750;
 const RUN_OUT_M = 200;

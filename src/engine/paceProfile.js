@@ -10,7 +10,7 @@ const SPORTS_CAR = {
 };
 
 /** Returns the length of the racing line between each point and the next. */
-export function getRacingLineSteps() {
+function getRacingLineSteps() {
   const { xM, yM } = track.racingLine;
   return xM.map((x, index) => {
     const nextIndex = (index + 1) % track.pointCount;

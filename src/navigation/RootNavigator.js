@@ -6,26 +6,8 @@ import { useRuntime } from '../contexts/RuntimeContext';
 import { LocationPermissionScreen } from '../screens/LocationPermissionScreen';
 import { SafetyNoticeScreen } from '../screens/SafetyNoticeScreen';
 import { hasAcceptedDisclaimer } from '../storage/settingsSchema';
-import { aboutRoutes } from './routes/aboutRoutes';
-import { compareRoutes } from './routes/compareRoutes';
-import { learnRoutes } from './routes/learnRoutes';
-import { sessionRoutes } from './routes/sessionRoutes';
-import { settingsRoutes } from './routes/settingsRoutes';
-import { trackInfoRoutes } from './routes/trackInfoRoutes';
-import { transferRoutes } from './routes/transferRoutes';
+import { MAIN_ROUTES } from './mainRoutes';
 import { renderScreenLayout } from './screenLayout';
-import { TabNavigator } from './TabNavigator';
-
-const MAIN_ROUTES = {
-  Tabs: TabNavigator,
-  ...aboutRoutes,
-  ...compareRoutes,
-  ...learnRoutes,
-  ...sessionRoutes,
-  ...settingsRoutes,
-  ...trackInfoRoutes,
-  ...transferRoutes,
-};
 
 const NAVIGATION_THEME = {
   ...DarkTheme,

@@ -1,16 +1,11 @@
 import { useMemo, useState } from 'react';
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { TrackMap } from '../components/map/TrackMap';
 import { AppText, Button, Screen, SegmentedControl } from '../components/ui';
 import { radii, spacing } from '../constants/theme';
+import { useIsLandscape } from '../hooks/useIsLandscape';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useLiveStore } from '../hooks/useLiveStore';
@@ -36,7 +31,7 @@ export function PlacesScreen({ route }) {
   const { drive } = useRuntime();
   const openUrl = useOpenUrl();
   const isActive = useIsScreenActive();
-  const { width, height } = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const [selectedPlace, setSelectedPlace] = useState(() =>
     findPlaceOrEntrance(route.params?.placeId),
   );
@@ -62,7 +57,7 @@ export function PlacesScreen({ route }) {
 
   return (
     <Screen hasBackButton scrollable={false} title={t('visitor.places.title')}>
-      <View style={[styles.body, width > height && styles.landscapeBody]}>
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
         <TrackMap
           interactive
           accessibilityLabel={t('visitor.places.mapLabel', {

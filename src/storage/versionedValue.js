@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function encodeVersioned(data) {
   return JSON.stringify({ version: FORMAT_VERSION, data });

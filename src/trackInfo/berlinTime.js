@@ -13,7 +13,7 @@ function getTransitionMs(year, monthIndex) {
   return lastDay.getTime() - lastDay.getUTCDay() * MS_PER_DAY;
 }
 
-export function getBerlinOffsetMs(epochMs) {
+function getBerlinOffsetMs(epochMs) {
   const year = new Date(epochMs).getUTCFullYear();
   const isSummerTime =
     epochMs >= getTransitionMs(year, MARCH_INDEX) &&

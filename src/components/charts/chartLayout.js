@@ -86,7 +86,7 @@ export function downsamplePoints(points, stepM) {
  * Returns the neighbours of `distanceM` among `points`, which are sorted by
  * distance, as `{ from, to, fraction }`; null outside their range.
  */
-export function findSegmentAt(points, distanceM) {
+function findSegmentAt(points, distanceM) {
   const toIndex = points.findIndex(point => point.distanceM >= distanceM);
   if (toIndex === -1 || distanceM < points[0].distanceM) {
     return null;

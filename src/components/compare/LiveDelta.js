@@ -6,7 +6,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLiveStore } from '../../hooks/useLiveStore';
 import { formatDelta, formatLapTime } from '../../utils/format';
 import { MS_PER_MINUTE } from '../../utils/units';
-import { InstrumentText } from '../ui/InstrumentText';
+import { InstrumentText } from '../ui';
 import { getDeltaColor } from './deltaColor';
 
 const FLAG_SIZE = 16;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { clamp } from '../../utils/math';
-import { InstrumentText } from '../ui/InstrumentText';
+import { InstrumentText } from '../ui';
 import { formatCall } from './cornerText';
 
 const MIN_FONT_SIZE = 32;

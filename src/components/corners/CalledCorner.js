@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { colors, radii, spacing } from '../../constants/theme';
-import { Card } from '../ui';
-import { InstrumentText } from '../ui/InstrumentText';
+import { Card, InstrumentText } from '../ui';
 import { CallText } from './CallText';
 import { CornerBadge } from './CornerBadge';
 import { CornerDistance } from './CornerDistance';

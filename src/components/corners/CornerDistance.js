@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { PolledText } from '../ui/PolledText';
+import { PolledText } from '../ui';
 import { getRemainingDistanceM } from './remainingDistance';
 
 // Single metres change too fast to be read.

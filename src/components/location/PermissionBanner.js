@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { colors, radii, spacing } from '../../constants/theme';
-import { Card } from '../ui';
-import { IconParagraph } from '../ui/IconParagraph';
+import { Card, IconParagraph } from '../ui';
 
 /** Explains a location `status` other than 'granted'. */
 export function PermissionBanner({ status, children }) {

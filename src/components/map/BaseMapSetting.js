@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
-import { SwitchRow } from '../ui/SwitchRow';
+import { SwitchRow } from '../ui';
 
 /** Changes the consent to Google's map. A build without a key has no row. */
 export function BaseMapSetting() {

@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { colors, spacing } from '../../constants/theme';
-import { Button, Card } from '../ui';
-import { IconParagraph } from '../ui/IconParagraph';
+import { Button, Card, IconParagraph } from '../ui';
 
 /** A lasting storage fault. `kind` is 'notSaved' or 'notLoaded'. */
 export function StorageNotice({ kind, onRetry }) {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { ProgressBar } from '../ProgressBar';
-import { AppText, Button, Card } from '../ui';
+import { AppText, Button, Card, ProgressBar } from '../ui';
 import { OutcomeCard } from './OutcomeCard';
 
 /** The progress or the failure of the current transfer, if it is of `kind`. */

@@ -7,8 +7,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLiveStore } from '../../hooks/useLiveStore';
 import { getCourse, listPlaces, PLACE_CATEGORIES } from '../../visitor/places';
 import { PLACE_ICONS } from '../map/placeIcons';
-import { Card, Touchable } from '../ui';
-import { InstrumentText } from '../ui/InstrumentText';
+import { Card, InstrumentText, Touchable } from '../ui';
 import { useCourseTexts } from './useCourseTexts';
 
 const CATEGORY_ICONS = { ...PLACE_ICONS, entrance: LogIn };

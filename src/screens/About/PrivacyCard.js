@@ -5,8 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/ui';
-import { IconParagraph } from '../../components/ui/IconParagraph';
+import { Card, IconParagraph } from '../../components/ui';
 import { spacing } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 

@@ -2,8 +2,13 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { formatTimeGap } from '../../components/sessions/timeGap';
-import { AppText, Card, Figure, SectionHeading } from '../../components/ui';
-import { InstrumentText } from '../../components/ui/InstrumentText';
+import {
+  AppText,
+  Card,
+  Figure,
+  InstrumentText,
+  SectionHeading,
+} from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
 import {
   listLaps,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import {
   compareAt,
   compareByDistance,
@@ -14,8 +15,7 @@ const INTERVAL_COUNT = 500;
 
 /** The gain-and-loss map and the charts, which share one cursor. */
 export function TraceComparison({ profile, reference, losses }) {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const [cursorM, setCursorM] = useState(null);
   const { points, sectionResults } = useMemo(
     () => ({

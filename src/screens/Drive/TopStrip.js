@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip } from '../../components/ui';
-import { InstrumentText } from '../../components/ui/InstrumentText';
+import { Card, Chip, InstrumentText } from '../../components/ui';
 import { colors, radii, spacing } from '../../constants/theme';
 import {
   selectHasPosition,

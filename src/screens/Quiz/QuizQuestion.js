@@ -1,19 +1,14 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { formatCall } from '../../components/corners/cornerText';
 import {
   formatCallTitle,
   formatCallWithCaution,
 } from '../../components/learn/callText';
-import { ProgressBar } from '../../components/ProgressBar';
-import { AppText, Button, Screen } from '../../components/ui';
+import { AppText, Button, ProgressBar, Screen } from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { getLapDistance } from '../../engine/learning/cornerGuide';
 import { getCurrentQuestion } from '../../engine/learning/quizRound';
 import { useFormat } from '../../hooks/useFormat';
@@ -76,8 +71,7 @@ function Prompt({ question, result }) {
 
 export function QuizQuestion({ round, onSelect, onContinue }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const question = getCurrentQuestion(round);
   const isAnswered = round.selectedId !== null;
 

@@ -6,8 +6,7 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { GradeScale } from '../../components/corners/GradeScale';
-import { AppText, Card } from '../../components/ui';
-import { IconParagraph } from '../../components/ui/IconParagraph';
+import { AppText, Card, IconParagraph } from '../../components/ui';
 import { colors, radii, spacing } from '../../constants/theme';
 
 // Raise DISCLAIMER_VERSION when a statement is added or its meaning changes.

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SwitchRow } from '../../components/ui/SwitchRow';
+import { SwitchRow } from '../../components/ui';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSetting } from '../../hooks/useSetting';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { InstrumentText } from '../../components/ui/InstrumentText';
+import { InstrumentText } from '../../components/ui';
 import { colors, spacing } from '../../constants/theme';
 import { formatBerlinTime } from '../../trackInfo/berlinTime';
 

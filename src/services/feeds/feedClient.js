@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { FeedError } from './feedError';
 
-export const REQUEST_TIMEOUT_MS = 10000;
+const REQUEST_TIMEOUT_MS = 10000;
 export const MAX_JSON_BYTES = 2000000;
 
 // The platform defaults would disclose the OS build and the user's languages.

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 
 export function ProgressBar({ label, value, maxValue, style }) {
   return (

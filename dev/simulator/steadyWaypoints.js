@@ -1,5 +1,3 @@
-export { createTrajectory } from '../../src/engine/trajectory';
-
 /** Returns waypoints that follow `points` at a steady `speedMps`. */
 export function createSteadyWaypoints(points, speedMps) {
   let travelledM = 0;

@@ -1,3 +1,0 @@
-import { SafetyNoticeReviewScreen } from '../../screens/SafetyNoticeReviewScreen';
-
-export const settingsRoutes = { SafetyNoticeReview: SafetyNoticeReviewScreen };
