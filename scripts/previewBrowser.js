@@ -39,7 +39,7 @@ export async function runWithPreview(runTask) {
       ...options,
     });
     // The first load waits for the bundle to be built.
-    page.setDefaultNavigationTimeout(playwrightConfig.webServer.timeout);
+    page.setDefaultTimeout(playwrightConfig.webServer.timeout);
     return page;
   }
 

@@ -5,6 +5,8 @@ import { getDistanceBetween, MAX_SPEED_MPS } from './fix';
 import { createGate, findCrossingFraction } from './gates';
 
 const REARM_DISTANCE_M = 500;
+// A fix farther than this plus its step from a gate has not just crossed it.
+const GATE_REACH_M = 100;
 const GATE_HALF_WIDTH_M = 25;
 const MAX_GAP_MS = 120000;
 
@@ -45,7 +47,7 @@ export function createCrossingDetector() {
   }));
   let previousFix = null;
   let previousMatch = null;
-  // A lower bound of the distance to the nearest gate.
+  // How far the car can travel before any gate can be crossed or rearmed.
   let clearanceM = 0;
 
   function findFraction(gate, fix, match) {
@@ -55,18 +57,23 @@ export function createCrossingDetector() {
       : fraction;
   }
 
-  function checkGates(fix, match) {
+  function checkGates(fix, match, stepM) {
     const crossings = [];
     clearanceM = Infinity;
     for (const gate of gates) {
       const distanceM = getDistanceBetween(gate.centre, fix);
       const fraction =
-        gate.isArmed && previousFix?.t < fix.t
+        gate.isArmed &&
+        distanceM <= GATE_REACH_M + stepM &&
+        previousFix?.t < fix.t
           ? findFraction(gate, fix, match)
           : null;
-      clearanceM = Math.min(clearanceM, distanceM);
       gate.isArmed =
         distanceM >= REARM_DISTANCE_M || (gate.isArmed && fraction === null);
+      clearanceM = Math.min(
+        clearanceM,
+        gate.isArmed ? distanceM - GATE_REACH_M : REARM_DISTANCE_M - distanceM,
+      );
       if (fraction !== null) {
         crossings.push({
           line: gate.line,
@@ -78,9 +85,9 @@ export function createCrossingDetector() {
   }
 
   return function detectCrossings(fix, match) {
-    clearanceM -= getDistanceBetween(previousFix ?? fix, fix);
-    const crossings =
-      clearanceM > REARM_DISTANCE_M ? [] : checkGates(fix, match);
+    const stepM = getDistanceBetween(previousFix ?? fix, fix);
+    clearanceM -= stepM;
+    const crossings = clearanceM > 0 ? [] : checkGates(fix, match, stepM);
     previousFix = fix;
     previousMatch = match;
     return crossings;

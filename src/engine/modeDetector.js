@@ -1,35 +1,18 @@
-import { toLocalPoint, track } from '../track';
 import { clamp } from '../utils/math';
 import { MS_PER_SECOND } from '../utils/units';
-import { createSegmentIndex } from './segmentIndex';
+import { getRoadOffsetM, ROAD_SEARCH_RADIUS_M } from './roadMatcher';
 
 export const MODE_TIMEOUT_MS = 5000;
 
-// Pit and tourist lanes are too close to the circuit to be told apart from it.
-const SEPARATE_ROAD_KINDS = ['road', 'gp'];
-const ROAD_SEARCH_RADIUS_M = 40;
 // A phone on a road can be reported this far from the road's mapped line.
 const ROAD_FIT_RADIUS_M = 16;
+// A fix is often somewhat farther off than its stated accuracy.
+const ERROR_RADIUS_FACTOR = 1.8;
 const MIN_CIRCUIT_ADVANTAGE_M = 8;
 const MIN_ROAD_ADVANTAGE_RATIO = 2.5;
 // Evidence is the time integral of (road offset - circuit offset), in m * s.
 const ENTRY_EVIDENCE = 30;
 const MAX_EVIDENCE = 120;
-
-const findNearestRoad = createSegmentIndex(
-  track.roads
-    .filter(road => SEPARATE_ROAD_KINDS.includes(road.kind))
-    .flatMap(road => {
-      const points = road.points.map(toLocalPoint);
-      const line = {
-        xM: points.map(point => point.x),
-        yM: points.map(point => point.y),
-      };
-      return points
-        .slice(1)
-        .map((_, index) => ({ line, firstIndex: index, lastIndex: index }));
-    }),
-);
 
 /** Decides between 'circuit' and 'navigation' mode. */
 export function createModeDetector() {
@@ -44,7 +27,11 @@ export function createModeDetector() {
       roadOffsetM === Infinity ||
       (evidence >= ENTRY_EVIDENCE &&
         roadOffsetM >
-          Math.max(ROAD_FIT_RADIUS_M, match.offsetM + MIN_CIRCUIT_ADVANTAGE_M))
+          Math.max(
+            ROAD_FIT_RADIUS_M,
+            ERROR_RADIUS_FACTOR * match.fix.errorRadiusM,
+            match.offsetM + MIN_CIRCUIT_ADVANTAGE_M,
+          ))
     );
   }
 
@@ -53,7 +40,7 @@ export function createModeDetector() {
       offsetM >
       Math.max(
         ROAD_FIT_RADIUS_M,
-        1.5 * fix.errorRadiusM,
+        ERROR_RADIUS_FACTOR * fix.errorRadiusM,
         MIN_ROAD_ADVANTAGE_RATIO * roadOffsetM,
       )
     );
@@ -64,8 +51,7 @@ export function createModeDetector() {
     previousTimeMs = fix.t;
     isNearerToCircuit = false;
     if (match) {
-      const roadOffsetM =
-        findNearestRoad(fix, ROAD_SEARCH_RADIUS_M)?.offsetM ?? Infinity;
+      const roadOffsetM = getRoadOffsetM(match);
       if (!fitsRoadOnly(match, roadOffsetM)) {
         lastOnCircuitTimeMs = fix.t;
       }

@@ -17,8 +17,8 @@ const MAX_CORNERS_PER_NOTE = 3;
 // A run of corners this close together is checked for time to say them all.
 const RUN_DISTANCE_M = 220;
 const MAX_RUN_LENGTH = 7;
-// No run brings a note forward by more than this.
-const PLANNING_HORIZON_SEC = 5;
+// No run needs its first note longer than this before its first entry.
+const PLANNING_HORIZON_SEC = 6;
 // More than the longest lead at top speed plus a note's own length.
 const CALL_MEMORY_DISTANCE_M = 1400;
 
@@ -149,7 +149,7 @@ export function createNoteScheduler() {
     const entry = findUncalledEntry(motion);
     const untilDueSec =
       getSecondsUntilDue(entry.corner, motion, leadSec) - lookahead.leadSec;
-    return untilDueSec > PLANNING_HORIZON_SEC
+    return untilDueSec + leadSec > PLANNING_HORIZON_SEC + lookahead.deadlineSec
       ? untilDueSec
       : Math.min(
           untilDueSec,

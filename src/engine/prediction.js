@@ -11,6 +11,9 @@ export function predictMotion(
   elapsedSec,
 ) {
   function getSpeedAt(timeSec) {
+    if (timeSec === 0) {
+      return speedMps;
+    }
     const residualMps =
       accelerationMps2 *
       ACCELERATION_DECAY_SEC *

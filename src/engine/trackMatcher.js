@@ -5,9 +5,10 @@ import { createSegmentIndex, projectOntoLine } from './segmentIndex';
 
 export const MATCH_RADIUS_M = 60;
 const SEGMENTS_PER_CHUNK = 12;
+const EXPECTED_MARGIN_M = 6;
 const SEARCH_MARGIN_M = 30;
 const SEARCH_SPEED_MARGIN_MPS = 10;
-const MAX_SEARCH_AGE_MS = 20000;
+const MAX_SEARCH_AGE_SEC = 20;
 const MAX_FORWARD_TURN_DEG = 100;
 const REMATCH_ADVANTAGE_M = 10;
 
@@ -38,26 +39,53 @@ function createMatch(fix, { offsetM, fractionalIndex }, previousMatch) {
   };
 }
 
-function matchNearPrevious(fix, previousMatch) {
-  const elapsedMs = fix.t - previousMatch.fix.t;
-  if (elapsedMs < 0 || elapsedMs > MAX_SEARCH_AGE_MS) {
-    return null;
-  }
-  const speedMps =
-    Math.max(fix.speedMps, previousMatch.fix.speedMps) +
-    SEARCH_SPEED_MARGIN_MPS;
-  const aheadM = SEARCH_MARGIN_M + (speedMps * elapsedMs) / MS_PER_SECOND;
-  const behindM = previousMatch.isFacingForward ? SEARCH_MARGIN_M : aheadM;
-  const projection = projectOntoLine(
+function projectBetween(fix, fromDistM, toDistM) {
+  return projectOntoLine(
     track,
-    Math.floor((previousMatch.distM - behindM) / track.stepM),
-    Math.floor((previousMatch.distM + aheadM) / track.stepM),
+    Math.floor(fromDistM / track.stepM),
+    Math.floor(toDistM / track.stepM),
     fix.x,
     fix.y,
   );
-  return projection.offsetM <= MATCH_RADIUS_M
-    ? createMatch(fix, projection, previousMatch)
-    : null;
+}
+
+/** The usual case: the fix lies where its speed leads from the last match. */
+function matchExpectedPosition(fix, previousMatch, elapsedSec) {
+  const stepM = fix.speedMps * elapsedSec;
+  const expectedDistM = previousMatch.distM + stepM;
+  const projection = projectBetween(
+    fix,
+    expectedDistM - EXPECTED_MARGIN_M,
+    expectedDistM + EXPECTED_MARGIN_M,
+  );
+  const match = createMatch(fix, projection, previousMatch);
+  // At the edge of the range, the nearest point may lie beyond it.
+  return Math.abs(match.progressM - stepM) < EXPECTED_MARGIN_M ? match : null;
+}
+
+function matchReachableRange(fix, previousMatch, elapsedSec) {
+  const speedMps =
+    Math.max(fix.speedMps, previousMatch.fix.speedMps) +
+    SEARCH_SPEED_MARGIN_MPS;
+  const aheadM = SEARCH_MARGIN_M + speedMps * elapsedSec;
+  const behindM = previousMatch.isFacingForward ? SEARCH_MARGIN_M : aheadM;
+  const projection = projectBetween(
+    fix,
+    previousMatch.distM - behindM,
+    previousMatch.distM + aheadM,
+  );
+  return createMatch(fix, projection, previousMatch);
+}
+
+function matchNearPrevious(fix, previousMatch) {
+  const elapsedSec = (fix.t - previousMatch.fix.t) / MS_PER_SECOND;
+  if (elapsedSec < 0 || elapsedSec > MAX_SEARCH_AGE_SEC) {
+    return null;
+  }
+  const match =
+    matchExpectedPosition(fix, previousMatch, elapsedSec) ??
+    matchReachableRange(fix, previousMatch, elapsedSec);
+  return match.offsetM <= MATCH_RADIUS_M ? match : null;
 }
 
 /**
