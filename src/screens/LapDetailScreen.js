@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CompareButton } from '../components/compare/CompareButton';
 import { ExportButton } from '../components/transfer/ExportButton';
-import { EmptyState, Screen } from '../components/ui';
+import { DeferredContent, EmptyState, Screen } from '../components/ui';
 import { colors } from '../constants/theme';
 import {
   selectLap,
@@ -38,7 +38,9 @@ export function LapDetailScreen({ route }) {
       <LapFigures lap={lap} />
       <LapTrace key={lap.id} lap={lap} />
       <CompareButton lap={lap} />
-      <SectorSplits lap={lap} referenceLap={selectReferenceLap(state, lap)} />
+      <DeferredContent>
+        <SectorSplits lap={lap} referenceLap={selectReferenceLap(state, lap)} />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -63,7 +63,11 @@ export function LapPickerScreen({ navigation, route }) {
       <CardList
         data={laps}
         renderItem={renderLap}
-        ListEmptyComponent={<EmptyState message={t('compare.noReference')} />}
+        footer={
+          laps.length === 0 ? (
+            <EmptyState message={t('compare.noReference')} />
+          ) : null
+        }
         header={
           <SegmentedControl
             label={t('compare.picker.order')}

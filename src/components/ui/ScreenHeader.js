@@ -6,6 +6,9 @@ import { spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The longest one-word German title just fits a 360-point screen at this scale.
+const MAX_TITLE_FONT_SCALE = 1.1;
+
 function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,6 +27,7 @@ export function ScreenHeader({ title, hasBackButton, actions }) {
       {hasBackButton ? <BackButton /> : null}
       <AppText
         role="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         variant={hasBackButton ? 'heading' : 'title'}
         style={styles.title}
       >

@@ -3,6 +3,7 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { DeferredContent } from './DeferredContent';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Figure } from './Figure';

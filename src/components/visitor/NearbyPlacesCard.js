@@ -34,7 +34,9 @@ function NearestPlace({ category, position }) {
           <InstrumentText adjustsFontSizeToFit variant="bodyStrong">
             {texts.distance}
           </InstrumentText>
-          <InstrumentText variant="label">{texts.direction}</InstrumentText>
+          <InstrumentText adjustsFontSizeToFit variant="label">
+            {texts.direction}
+          </InstrumentText>
         </View>
       ) : null}
     </Touchable>

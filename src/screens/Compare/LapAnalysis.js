@@ -1,17 +1,17 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, LoadingState } from '../../components/ui';
+import {
+  Button,
+  DeferredContent,
+  EmptyState,
+  LoadingState,
+} from '../../components/ui';
 import { findLargestLosses } from '../../engine/comparison';
 import { LargestLosses } from './LargestLosses';
 import { OptimalLap } from './OptimalLap';
 import { TraceComparison } from './TraceComparison';
 import { useLapProfile } from './useLapProfile';
-
-// Renders after the map and the charts, which fill the first screen.
-function DeferredContent({ children }) {
-  return useDeferredValue(children, null);
-}
 
 export function LapAnalysis({ lap, referenceLap }) {
   const { t } = useTranslation();
