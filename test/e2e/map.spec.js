@@ -152,8 +152,11 @@ test.describe('with two fingers', () => {
     await openDriveOnCircuit(page);
     await expect(page.getByTestId('map-asphalt')).not.toHaveCount(0);
 
-    await moveTwoFingers(page, { fromRadius: 180 });
-    await moveTwoFingers(page, { fromRadius: 180 });
+    for (let pinchCount = 0; pinchCount < 2; pinchCount++) {
+      // On a moving camera, the element under each finger would vary.
+      await readSettledArrow(page);
+      await moveTwoFingers(page, { fromRadius: 180 });
+    }
 
     await expect(page.getByTestId('map-asphalt')).toHaveCount(0);
     await expect(page.getByTestId('map-outline')).not.toHaveCount(0);
