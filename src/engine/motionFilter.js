@@ -16,8 +16,7 @@ const PROCESS_NOISE = { dd: 3, vv: 2, aa: 2 };
 const MEASURED_SPEED_VARIANCE = 0.1;
 const INITIAL_SPEED_VARIANCE = 25;
 const INITIAL_ACCELERATION_VARIANCE = 4;
-// Converts the uncertainty of the speed into one of position at a corner.
-const SPEED_ERROR_HORIZON_SEC = 4;
+const SPEED_ERROR_SIGMAS = 2;
 const RESET_ERROR_M = 40;
 const RESET_GAP_MS = 5000;
 
@@ -78,8 +77,8 @@ export function createMotionFilter() {
       speedMps,
       accelerationMps2: state.a,
       paceGain,
-      errorRadiusM:
-        fix.errorRadiusM + Math.sqrt(state.vv) * SPEED_ERROR_HORIZON_SEC,
+      errorRadiusM: fix.errorRadiusM,
+      speedErrorMps: SPEED_ERROR_SIGMAS * Math.sqrt(state.vv),
     };
   };
 }

@@ -52,7 +52,10 @@ export function getMinSecondsUntilDue(corner, motion, leadSec) {
 
 /** Returns the seconds by which the direction and grade must have been said. */
 export function getDeadlineSec(corner, motion) {
-  const speedMps = Math.max(motion.speedMps, MIN_SPEED_MPS);
+  const speedMps = Math.max(
+    motion.speedMps + motion.speedErrorMps,
+    MIN_SPEED_MPS,
+  );
   const marginM = Math.min(
     DEADLINE_MARGIN_M + motion.errorRadiusM,
     MAX_DEADLINE_MARGIN_SEC * speedMps,

@@ -7,7 +7,7 @@ const DIFFERENTIATION_STEP_SEC = 0.2;
 
 /** Extrapolates the filter's estimate along the centreline by `elapsedSec`. */
 export function predictMotion(
-  { distM, speedMps, accelerationMps2, paceGain, errorRadiusM },
+  { distM, speedMps, accelerationMps2, paceGain, errorRadiusM, speedErrorMps },
   elapsedSec,
 ) {
   function getSpeedAt(timeSec) {
@@ -33,6 +33,7 @@ export function predictMotion(
   return {
     distM: wrapDistance(distM + meanSpeedMps * elapsedSec),
     errorRadiusM,
+    speedErrorMps,
     speedMps: finalSpeedMps,
     accelerationMps2:
       (getSpeedAt(elapsedSec + DIFFERENTIATION_STEP_SEC) - finalSpeedMps) /

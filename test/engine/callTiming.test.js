@@ -9,6 +9,7 @@ import {
   removeVelocities,
 } from '../../dev/simulator/faults';
 import { createRandomVehicle } from '../../dev/simulator/vehicles';
+import { getDeadlineSec } from '../../src/engine/noteTiming';
 import { corners } from '../../src/track';
 
 const NO_FAULTS = { missed: [], doubled: [], late: [], overlapping: [] };
@@ -117,6 +118,20 @@ describe.each([420, 660])(
     );
   },
 );
+
+test('an uncertain speed brings the deadline forward', () => {
+  const corner = { entryDistM: 1060 };
+  const motion = {
+    distM: 1000,
+    speedMps: 20,
+    accelerationMps2: 0,
+    errorRadiusM: 4,
+  };
+
+  expect(getDeadlineSec(corner, { ...motion, speedErrorMps: 7 })).toBeLessThan(
+    getDeadlineSec(corner, { ...motion, speedErrorMps: 0 }) - 0.4,
+  );
+});
 
 test('calls the Karussell and its neighbours correctly at 25 Hz', async () => {
   const drive = simulateDrive({
