@@ -69,14 +69,21 @@ export async function tourScreens(page, settings, inspectScreen) {
 
   await inspectTab('settings');
   await inspectAndReturn('transfer.backup.action', 'backup');
-  await inspectAndReturn('settings.about', 'about');
+  await inspectAndReturn('settings.showDisclaimer', 'safetyNoticeReview');
+  await pressLabel('settings.about', 'about');
+  await pressLabel('about.licences.title', 'licences');
+  await page.getByRole('button', { name: /^@babel\/runtime/ }).click();
+  await inspectScreen('licence');
+  await goBack(3);
 
   await inspectTab('history');
   await inspectAndReturn('transfer.import.action', 'import');
   await page.getByTestId('session-row').first().click();
   await inspectScreen('sessionSummary');
   await pressLabel('sessions.studyBestLap', 'lapDetail');
-  await inspectAndReturn('compare.open', 'compare');
+  await pressLabel('compare.open', 'compare');
+  await pressLabel('compare.reference', 'lapPicker');
+  await goBack(2);
   await pressLabel('transfer.export.lapAction', 'export');
   await pressLabel('transfer.lapCard.title', 'lapCard');
   await goBack(4);
